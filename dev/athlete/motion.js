@@ -1,0 +1,69 @@
+export const FULL_REP_RISE_DEG = 88;
+export const HALF_REP_RISE_DEG = 40;
+
+export const LYING_POSTURE = {
+  hip: { x: 320, y: 292 },
+  torsoDeg: 180,
+  thighDeg: 48,
+  shinDeg: -53,
+  neckFlexionDeg: 12,
+};
+
+/**
+ * A movement of the figure over time. A routine is a list of motions, played in order.
+ *
+ * @typedef {object} Motion
+ * @property {number} durationMs
+ * @property {(progress: number) => import('./figure').Posture} getPosture Progress runs from 0 to 1.
+ */
+
+function blendPostures(from, to, weight) {
+  const blend = (start, end) => start + (end - start) * weight;
+  return {
+    hip: { x: blend(from.hip.x, to.hip.x), y: blend(from.hip.y, to.hip.y) },
+    torsoDeg: blend(from.torsoDeg, to.torsoDeg),
+    thighDeg: blend(from.thighDeg, to.thighDeg),
+    shinDeg: blend(from.shinDeg, to.shinDeg),
+    neckFlexionDeg: blend(from.neckFlexionDeg, to.neckFlexionDeg),
+  };
+}
+
+const easeInOut = (progress) => (1 - Math.cos(progress * Math.PI)) / 2;
+
+export function createHold(durationMs, posture = LYING_POSTURE) {
+  return { durationMs, getPosture: () => posture };
+}
+
+export function createTransition(from, to, durationMs) {
+  return { durationMs, getPosture: (progress) => blendPostures(from, to, easeInOut(progress)) };
+}
+
+export function createRoundTrip(from, to, durationMs) {
+  return { durationMs, getPosture: (progress) => blendPostures(from, to, easeInOut(2 * progress)) };
+}
+
+/** Returns a routine of `repCount` sit-ups, each followed by `restMs` on the floor. */
+export function createSitUps({
+  repCount,
+  riseDeg = FULL_REP_RISE_DEG,
+  durationMs = 1600,
+  restMs = 300,
+}) {
+  const top = { ...LYING_POSTURE, torsoDeg: LYING_POSTURE.torsoDeg - riseDeg };
+  const rep = [createRoundTrip(LYING_POSTURE, top, durationMs), createHold(restMs)];
+  return Array.from({ length: repCount }, () => rep).flat();
+}
+
+export function getRoutineDurationMs(routine) {
+  return routine.reduce((total, { durationMs }) => total + durationMs, 0);
+}
+
+/** Returns the posture at `timeMs`. The last posture holds after the routine's end. */
+export function getPostureAt(routine, timeMs) {
+  let remainingMs = timeMs;
+  for (const { durationMs, getPosture } of routine) {
+    if (remainingMs < durationMs) return getPosture(remainingMs / durationMs);
+    remainingMs -= durationMs;
+  }
+  return routine[routine.length - 1].getPosture(1);
+}
