@@ -17,8 +17,10 @@ service cloud.firestore {
       return data.keys().toSet() == fields.toSet();
     }
 
+    // The pattern counts code points, as the app's schemas do. size() counts an emoji twice.
     function isText(value, minLength, maxLength) {
-      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+      return value == value.trim()
+        && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     function isId(value) {

@@ -1,0 +1,45 @@
+import { assert, integer, property } from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { detectAchievement } from './achievement.js';
+
+const NOW_MS = Date.parse('2027-01-08T12:00:00Z');
+
+const buildEntry = (overrides) => ({
+  userId: 'ana',
+  metric: 'maxReps',
+  period: 'week',
+  periodKey: '2027-W01',
+  value: 30,
+  lastSessionId: 'session-1',
+  ...overrides,
+});
+
+describe('detectAchievement', () => {
+  it('detects an achievement exactly when the value rises', () => {
+    const anyValue = integer({ min: 1, max: 5 });
+    assert(
+      property(anyValue, anyValue, (previousValue, value) => {
+        const previousEntry = buildEntry({ value: previousValue });
+        const achievement = detectAchievement(previousEntry, buildEntry({ value }), NOW_MS);
+        expect(achievement !== null).toBe(value > previousValue);
+      }),
+    );
+  });
+
+  it('treats a first entry as a rise from zero', () => {
+    expect(detectAchievement(undefined, buildEntry(), NOW_MS).previousValue).toBe(0);
+  });
+
+  it('ignores a deletion', () => {
+    expect(detectAchievement(buildEntry(), undefined, NOW_MS)).toBeNull();
+  });
+
+  it.each([
+    ['maxReps', 'all', 'all', true],
+    ['maxReps', 'month', '2027-01', false],
+    ['totalReps', 'all', 'all', false],
+  ])('sets isNewMax for %s in %s (%s) to %s', (metric, period, periodKey, expected) => {
+    const entry = buildEntry({ metric, period, periodKey });
+    expect(detectAchievement(undefined, entry, NOW_MS).isNewMax).toBe(expected);
+  });
+});

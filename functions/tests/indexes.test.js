@@ -1,0 +1,109 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+import * as queries from '../src/shared/queries.js';
+
+const ROOT = join(import.meta.dirname, '../..');
+const readSource = (path) => readFileSync(join(ROOT, path), 'utf8');
+const indexConfig = JSON.parse(readSource('config/firebase/firestore.indexes.json'));
+
+const BOARDS = [null, 'SE'].flatMap((country) =>
+  [null, 'beginner'].map((level) => ({ metric: 'maxReps', periodKey: 'all', country, level })),
+);
+
+/** Argument lists that produce every shape of a query. The other queries take one id. */
+const ARGUMENT_LISTS = {
+  selectBoard: BOARDS.map((board) => [board]),
+  selectEntriesAbove: BOARDS.map((board) => [board, 10]),
+  selectMemberEntries: BOARDS.map((board) => [board, ['id']]),
+  selectMemberEntriesInRange: BOARDS.map((board) => [board, ['id'], 10, 20]),
+};
+
+const SPECS = Object.entries(queries).flatMap(([name, select]) =>
+  (ARGUMENT_LISTS[name] ?? [['id']])
+    .flatMap((argumentList) => select(...argumentList))
+    .map((spec) => [name, spec]),
+);
+
+function describeRequiredIndex({ path, isCollectionGroup, filters, order }) {
+  const isRangeFilter = ([, operator]) => /^[<>]/.test(operator);
+  const rangeField = filters.find(isRangeFilter)?.[0];
+  const [sortField, direction] = order ?? [rangeField, 'asc'];
+  expect(filters.filter(isRangeFilter).every(([field]) => field === sortField)).toBe(true);
+  return {
+    collectionGroup: path.split('/').at(-1),
+    queryScope: isCollectionGroup ? 'COLLECTION_GROUP' : 'COLLECTION',
+    equalityFields: filters.filter((filter) => !isRangeFilter(filter)).map(([field]) => field),
+    sortField,
+    sortOrder: direction === 'desc' ? 'DESCENDING' : 'ASCENDING',
+  };
+}
+
+/** Firestore indexes each field in collection scope, unless an override says otherwise. */
+function hasSingleFieldIndex({ collectionGroup, queryScope, sortOrder }, field) {
+  const findOverride = (fieldPath) =>
+    indexConfig.fieldOverrides.find(
+      (override) =>
+        override.collectionGroup === collectionGroup && override.fieldPath === fieldPath,
+    );
+  const override = findOverride(field) ?? findOverride('*');
+  if (!override) return queryScope === 'COLLECTION';
+  return override.indexes.some(
+    (index) => index.queryScope === queryScope && index.order === sortOrder,
+  );
+}
+
+function matchesCompositeIndex(required, { collectionGroup, queryScope, fields }) {
+  const prefixFields = fields.slice(0, -1).map((field) => field.fieldPath);
+  return (
+    collectionGroup === required.collectionGroup &&
+    queryScope === required.queryScope &&
+    prefixFields.toSorted().join() === required.equalityFields.toSorted().join() &&
+    fields.at(-1).fieldPath === required.sortField &&
+    fields.at(-1).order === required.sortOrder
+  );
+}
+
+function isIndexed(spec) {
+  const required = describeRequiredIndex(spec);
+  const fields = [...required.equalityFields, required.sortField].filter(Boolean);
+  if (fields.length === 1) return hasSingleFieldIndex(required, fields[0]);
+  return indexConfig.indexes.some((index) => matchesCompositeIndex(required, index));
+}
+
+function findSources(directory, pattern) {
+  return readdirSync(join(ROOT, directory), { recursive: true })
+    .filter((path) => path.endsWith('.js') && !path.endsWith('.test.js'))
+    .filter((path) => pattern.test(readSource(join(directory, path))));
+}
+
+describe('firestore.indexes.json', () => {
+  it.each(SPECS)('has the index for %s: %j', (_name, spec) => {
+    expect(isIndexed(spec)).toBe(true);
+  });
+
+  it('has no composite index that no query uses', () => {
+    const requiredIndexes = SPECS.map(([, spec]) => describeRequiredIndex(spec));
+    const unusedIndexes = indexConfig.indexes.filter(
+      (index) => !requiredIndexes.some((required) => matchesCompositeIndex(required, index)),
+    );
+    expect(unusedIndexes).toEqual([]);
+  });
+
+  it.each([
+    { path: 'leaderboard', filters: [], order: ['updatedAt', 'desc'] },
+    { path: 'leaderboard', filters: [['country', '==', 'SE']], order: ['value', 'desc'] },
+    { path: 'messages', filters: [['kind', '==', 'text']], isCollectionGroup: true },
+  ])('has no index for %j', (spec) => {
+    expect(isIndexed(spec)).toBe(false);
+  });
+});
+
+describe('queries outside shared/queries.js', () => {
+  it.each([['functions/src', join('lib', 'firestore.js')]])(
+    'in %s, only %s builds a filter or an order',
+    (directory, builderPath) => {
+      expect(findSources(directory, /\bwhere\(|\.orderBy\(|\borderBy,/)).toEqual([builderPath]);
+    },
+  );
+});
