@@ -1,0 +1,1 @@
+export { default as largeValueStorage } from '@react-native-async-storage/async-storage';

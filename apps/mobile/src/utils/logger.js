@@ -1,0 +1,5 @@
+export const logger = {
+  error(message, error) {
+    console.error(`[upcurl] ${message}`, error);
+  },
+};
