@@ -1,0 +1,4 @@
+/** Runs the hooks that work for as long as the app is open, whichever screen is shown. */
+export function BackgroundTasks() {
+  return null;
+}

@@ -1,0 +1,44 @@
+import { KeyboardAvoidingView } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, motion, spacing } from '../../config/theme';
+
+const MODAL_STYLE = { margin: 0 };
+
+/** What Dialog and Sheet share. `onHidden` runs once the modal has left the screen. */
+export function BaseModal({ label, justifyContent, onClose, onHidden, children, ...modalProps }) {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  // react-native-animatable replaces a duration of 0 with its default of 1000 ms.
+  const durationMs = useReducedMotion() ? 1 : motion.modalMs;
+  return (
+    <Modal
+      aria-label={label}
+      style={MODAL_STYLE}
+      statusBarTranslucent
+      navigationBarTranslucent
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      backdropColor={colors.scrim}
+      backdropOpacity={1}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      {...modalProps}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={{ flex: 1, justifyContent, paddingTop: insets.top + spacing.gutter }}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,56 @@
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, ContentColumn } from './Layout';
+import { ScreenHeader } from './ScreenHeader';
+
+const FILL_STYLE = { flex: 1 };
+const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
+
+/** A screen's content. Pass `scrolls={false}` when a child is a list that scrolls by itself. */
+export function ScreenBody({ scrolls = true, bottomPadding = '$xl', children }) {
+  if (!scrolls) {
+    return (
+      <ContentColumn flex={1} gap="$lg" paddingTop="$md">
+        {children}
+      </ContentColumn>
+    );
+  }
+  return (
+    <ScrollView
+      contentContainerStyle={SCROLL_CONTENT_STYLE}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    >
+      <ContentColumn flexGrow={1} gap="$lg" paddingTop="$md" paddingBottom={bottomPadding}>
+        {children}
+      </ContentColumn>
+    </ScrollView>
+  );
+}
+
+/** A screen above the tabs: a back header when it has a `title`, and a `footer` pinned above the keyboard. */
+export function Screen({ title, headerRight, onBack, footer, scrolls, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    // Android draws edge to edge and does not resize the window, so it needs padding like iOS.
+    <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
+      <Column
+        flex={1}
+        backgroundColor="$canvas"
+        paddingTop={insets.top}
+        paddingBottom={insets.bottom}
+        paddingLeft={insets.left}
+        paddingRight={insets.right}
+      >
+        {title ? <ScreenHeader title={title} right={headerRight} onBack={onBack} /> : null}
+        <ScreenBody scrolls={scrolls}>{children}</ScreenBody>
+        {footer && (
+          <ContentColumn gap="$sm" paddingTop="$sm" paddingBottom="$lg">
+            {footer}
+          </ContentColumn>
+        )}
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,19 @@
+import { defaultConfig } from '@tamagui/config/v5';
+import { createFont, createTamagui } from '@tamagui/core';
+import mapValues from 'lodash/mapValues';
+
+import { colors, fontFamilies, radii, sizes, spacing } from './theme';
+
+export const tamaguiConfig = createTamagui({
+  media: defaultConfig.media,
+  // One font a weight: Android does not select a custom font's file by fontWeight.
+  fonts: mapValues(fontFamilies, (family) => createFont({ family, size: { true: 15 } })),
+  tokens: { zIndex: defaultConfig.tokens.zIndex, space: spacing, size: sizes, radius: radii },
+  themes: { dark: { ...colors, background: colors.canvas, color: colors.text } },
+  settings: {
+    mediaQueryDefaultActive: defaultConfig.settings.mediaQueryDefaultActive,
+    defaultFont: 'regular',
+    defaultPosition: 'relative',
+    styleCompat: 'react-native',
+  },
+});

@@ -1,0 +1,3 @@
+import { registerApp } from '@upcurl/mobile/registerApp';
+
+registerApp({});

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@upcurl/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
