@@ -1,0 +1,37 @@
+import { buildSession } from '../support/buildSession';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+
+test("the browser's back button returns to the previous tab", async ({ app, page }) => {
+  await app.open();
+  await app.openTab('Progress');
+  await expect(app.getHeading('Progress')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Home');
+});
+
+test('the streak ends at midnight while the app is open', async ({ app, page }) => {
+  await page.clock.install({ time: new Date('2027-01-08T23:50:00') });
+  await app.open({ sessions: [buildSession({ day: '2027-01-07' })] });
+  await expect(app.streak).toHaveAccessibleName('Streak: 1 day');
+
+  await page.clock.fastForward('11:00');
+
+  await expect(app.streak).toHaveAccessibleName('Streak: 0 days');
+});
+
+test.describe('an unreadable record', () => {
+  test.use({ expectedErrors: /Record "settings" does not match/ });
+
+  test('is reported, and can be set aside', async ({ app }) => {
+    await app.open({ records: { settings: 'not an object' } });
+    await expect(app.getHeading('Some saved data can’t be read')).toBeVisible();
+    await expectAccessible(app.page);
+
+    await app.getButton('Set aside and continue').click();
+
+    await expect(app.getHeading('Some saved data can’t be read')).toBeHidden();
+  });
+});
