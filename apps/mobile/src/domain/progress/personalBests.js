@@ -1,0 +1,93 @@
+import maxBy from 'lodash/maxBy';
+
+import { formatCount, formatNumber } from '../../utils/format';
+import { selectTrainingSessions } from '../sessions/session';
+import { isMaxTest } from '../workouts/workout';
+import { listActiveDays } from './activeDays';
+
+/** Returns `{ value, session }` for the highest value above 0. The earliest session keeps a tie. */
+function findBestSession(sessions, getValue) {
+  let best = null;
+  for (const session of sessions) {
+    const value = getValue(session);
+    const isEarlierTie = value === best?.value && session.startedAt < best.session.startedAt;
+    if (value > (best?.value ?? 0) || isEarlierTie) best = { value, session };
+  }
+  return best;
+}
+
+/** Returns `{ value, session }` for the highest `field`, with the last session of that day. */
+function findBestDay(summaries, field) {
+  const bestDay = maxBy(listActiveDays(summaries), field);
+  return bestDay && { value: bestDay[field], session: maxBy(bestDay.sessions, 'startedAt') };
+}
+
+// A pause is rest that the test does not allow.
+const findMaxTestRecord = (summaries) =>
+  findBestSession(
+    summaries.filter((summary) => isMaxTest(summary) && !summary.wasPaused),
+    ({ totalReps }) => totalReps,
+  );
+
+const formatReps = (value) => formatCount(value, 'rep');
+
+const BEST_KINDS = {
+  maxTest: { label: '60-second test', formatValue: formatReps, findRecord: findMaxTestRecord },
+  set: {
+    label: 'Best set',
+    formatValue: formatReps,
+    findRecord: (summaries) => findBestSession(summaries, ({ maxSetReps }) => maxSetReps),
+  },
+  workout: {
+    label: 'Best workout',
+    formatValue: formatReps,
+    findRecord: (summaries) =>
+      findBestSession(selectTrainingSessions(summaries), ({ totalReps }) => totalReps),
+  },
+  day: {
+    label: 'Best day',
+    formatValue: formatReps,
+    findRecord: (summaries) => findBestDay(summaries, 'totalReps'),
+  },
+  pace: {
+    label: 'Fastest pace',
+    formatValue: (value) => `${formatNumber(value)} reps/min`,
+    // Taps are not timed like reps: a user may enter a whole set afterwards.
+    findRecord: (summaries) =>
+      findBestSession(summaries, ({ verified, bestPaceRpm }) =>
+        verified ? Math.round(bestPaceRpm) : 0,
+      ),
+  },
+  streak: {
+    label: 'Longest streak',
+    formatValue: (value) => formatCount(value, 'day'),
+    findRecord: (summaries) => findBestDay(summaries, 'streakLength'),
+  },
+};
+
+/** Returns the bests that exist, each as `{ kind, label, value, valueText, session }`. */
+export function getPersonalBests(summaries) {
+  return Object.entries(BEST_KINDS).flatMap(([kind, { label, formatValue, findRecord }]) => {
+    const record = findRecord(summaries);
+    return record?.value > 0
+      ? { kind, label, valueText: formatValue(record.value), ...record }
+      : [];
+  });
+}
+
+/**
+ * Returns the bests that `session` raises, each with its `previousValue`. A first result beats nothing
+ * and is not listed. `summaries` may already contain the session.
+ */
+export function listNewBests(summaries, session) {
+  const otherSummaries = summaries.filter(({ id }) => id !== session.id);
+  const previousBests = getPersonalBests(otherSummaries);
+  return getPersonalBests([session, ...otherSummaries]).flatMap((best) => {
+    const previousBest = previousBests.find(({ kind }) => kind === best.kind);
+    const isRaised = previousBest && best.value > previousBest.value;
+    return isRaised ? { ...best, previousValue: previousBest.value } : [];
+  });
+}
+
+/** Returns the summary of the best unpaused 60-second test or assessment, or null. */
+export const findBestMaxTest = (summaries) => findMaxTestRecord(summaries)?.session ?? null;
