@@ -1,4 +1,12 @@
 export const queryKeys = {
+  journal: {
+    lists: ['journal', 'lists'],
+    items: ['journal', 'lists', 'items'],
+    unsavedCaptures: ['journal', 'lists', 'unsavedCaptures'],
+    uri: (mediaId) => ['journal', 'uri', mediaId],
+    thumbnail: (mediaId) => ['journal', 'thumbnail', mediaId],
+  },
+
   profile: ['profile'],
 
   settings: ['settings'],
