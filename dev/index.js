@@ -1,3 +1,7 @@
 import { registerApp } from '@upcurl/mobile/registerApp';
 
-registerApp({});
+import { localBilling } from './billing/localBilling';
+
+registerApp({
+  billing: localBilling,
+});

@@ -10,6 +10,7 @@ import {
   getSessionKey,
 } from '../../../apps/mobile/src/services/sessions/sessionKeys';
 import { encodeRecord, KEY_PREFIX } from '../../../apps/mobile/src/services/storage/recordFormat';
+import { PREMIUM_RECORDS } from './billingRecords';
 
 const BLANK_PATH = '/blank';
 
@@ -35,7 +36,7 @@ function writeBrowserStorage({ localEntries, indexedEntries }) {
 /** Stores the data of a user who has finished onboarding. `records` maps record keys to their data. */
 export async function seedDevice(
   page,
-  { profile, settings, sessions = [], records, largeRecords } = {},
+  { profile, settings, sessions = [], isPremium = false, records, largeRecords } = {},
 ) {
   const monthIndexes = groupBy(sessions.map(toSessionSummary), ({ day }) =>
     getMonthIndexKey(getMonthKey(day)),
@@ -58,6 +59,7 @@ export async function seedDevice(
       },
       settings: { ...DEFAULT_SETTINGS, hasOnboarded: true, ...settings },
       ...monthIndexes,
+      ...(isPremium && PREMIUM_RECORDS),
       ...records,
     }),
     indexedEntries: encodeEntries({ ...sessionRecords, ...largeRecords }),

@@ -11,6 +11,13 @@ export const queryKeys = {
 
   settings: ['settings'],
 
+  premium: {
+    entitlement: ['premium', 'entitlement'],
+    products: ['premium', 'products'],
+  },
+
+  customWorkouts: ['customWorkouts'],
+
   sessions: {
     all: ['sessions'],
     summaries: ['sessions', 'summaries'],

@@ -9,6 +9,7 @@ import { tamaguiConfig } from '../../config/tamagui';
 import { colors } from '../../config/theme';
 import { ConfirmProvider } from '../../contexts/ConfirmContext';
 import { DependenciesContext } from '../../contexts/DependenciesContext';
+import { PremiumProvider } from '../../contexts/PremiumContext';
 import { ToastProvider } from '../../contexts/ToastContext';
 import { AppErrorBoundary } from './AppErrorBoundary';
 
@@ -24,7 +25,9 @@ export function AppProviders({ dependencies, children }) {
             <DependenciesContext value={dependencies}>
               <QueryClientProvider client={queryClient}>
                 <ToastProvider>
-                  <ConfirmProvider>{children}</ConfirmProvider>
+                  <ConfirmProvider>
+                    <PremiumProvider>{children}</PremiumProvider>
+                  </ConfirmProvider>
                 </ToastProvider>
               </QueryClientProvider>
             </DependenciesContext>

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+const REFRESH_INTERVAL_MS = 60_000;
+const PENDING_REFRESH_INTERVAL_MS = 3_000;
+
+/** `expiresAt` is in epoch milliseconds, or null when the store reports no end. */
+export const entitlementSchema = z.object({
+  active: z.boolean(),
+  productId: z.string().min(1),
+  expiresAt: z.number().nullable().default(null),
+});
+
+/** Returns 'none', 'active' or 'expired'. `entitlement` is nullish when nothing was bought. */
+export function getPremiumStatus(entitlement, now) {
+  if (!entitlement) return 'none';
+  return entitlement.active && now < (entitlement.expiresAt ?? Infinity) ? 'active' : 'expired';
+}
+
+/** The delay until the entitlement is read again, which never runs past its expiry. */
+export function getRefreshDelayMs({ entitlement, isPurchasePending, now }) {
+  if (getPremiumStatus(entitlement, now) === 'active') {
+    return Math.min(REFRESH_INTERVAL_MS, (entitlement.expiresAt ?? Infinity) - now);
+  }
+  return isPurchasePending ? PENDING_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS;
+}
