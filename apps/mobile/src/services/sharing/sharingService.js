@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
 
 class SharingService {
   /**
@@ -16,6 +17,10 @@ class SharingService {
     file.create({ overwrite: true });
     file.write(text);
     await this.shareFile({ uri: file.uri, mimeType });
+  }
+
+  async shareViewImage({ viewRef }) {
+    await this.shareFile({ uri: await captureRef(viewRef), mimeType: 'image/png' });
   }
 }
 

@@ -12,6 +12,12 @@ class SharingService {
     await this.shareFile({ uri, fileName });
     setTimeout(() => URL.revokeObjectURL(uri), OBJECT_URL_LIFETIME_MS);
   }
+
+  async shareViewImage({ viewRef, fileName }) {
+    // Loaded on demand, because its web version includes html2canvas (200 KB).
+    const { captureRef } = await import('react-native-view-shot');
+    await this.shareFile({ uri: await captureRef(viewRef, { result: 'data-uri' }), fileName });
+  }
 }
 
 export const sharingService = new SharingService();

@@ -1,0 +1,28 @@
+import { memo } from 'react';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { getAxisProps } from './chartAxis';
+
+const MAX_BAR_WIDTH = 28;
+const BAR_WIDTH_RATIO = 0.64;
+const BAR_RADIUS = 3;
+// Without a pointerConfig the library wraps its bars in a Pressable, which takes keyboard focus.
+const POINTER_CONFIG = {};
+
+export const BarPlot = memo(function BarPlot({ points, width, color }) {
+  const slotWidth = width / points.length;
+  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
+  const spacing = slotWidth - barWidth;
+  return (
+    <BarChart
+      {...getAxisProps(points, width)}
+      data={points.map((point) => ({ value: point.value ?? 0, frontColor: point.color ?? color }))}
+      barWidth={barWidth}
+      spacing={spacing}
+      initialSpacing={spacing / 2}
+      barBorderTopLeftRadius={BAR_RADIUS}
+      barBorderTopRightRadius={BAR_RADIUS}
+      pointerConfig={POINTER_CONFIG}
+    />
+  );
+});

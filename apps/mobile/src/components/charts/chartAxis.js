@@ -1,0 +1,39 @@
+import { colors, fontFamilies } from '../../config/theme';
+
+export const PLOT_HEIGHT = 132;
+export const Y_AXIS_WIDTH = 34;
+
+const SECTION_COUNT = 3;
+
+/** Returns a whole, round step with which SECTION_COUNT sections reach `maxValue`. */
+export function getAxisStep(maxValue) {
+  const minStep = Math.max(1, maxValue / SECTION_COUNT);
+  const precision = Math.max(1, 10 ** Math.floor(Math.log10(minStep)) / 2);
+  return Math.ceil(minStep / precision) * precision;
+}
+
+// Hermes on iOS lacks the compact notation of Intl.NumberFormat.
+const formatAxisValue = (value) => (value >= 1000 ? `${value / 1000}k` : String(value));
+
+/** Returns the gifted-charts props for the grid and the y axis, which bar and line plots share. */
+export function getAxisProps(points, width) {
+  const stepValue = getAxisStep(Math.max(...points.map(({ value }) => value ?? 0)));
+  return {
+    width,
+    height: PLOT_HEIGHT,
+    endSpacing: 0,
+    disableScroll: true,
+    noOfSections: SECTION_COUNT,
+    stepValue,
+    maxValue: stepValue * SECTION_COUNT,
+    formatYLabel: (label) => formatAxisValue(Number(label)),
+    rulesType: 'solid',
+    rulesColor: colors.fillSubtle,
+    xAxisColor: colors.border,
+    xAxisLabelsHeight: 0,
+    yAxisThickness: 0,
+    yAxisLabelWidth: Y_AXIS_WIDTH,
+    yAxisLabelContainerStyle: { alignItems: 'flex-start' },
+    yAxisTextStyle: { color: colors.textMuted, fontFamily: fontFamilies.medium, fontSize: 11 },
+  };
+}
