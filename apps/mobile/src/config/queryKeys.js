@@ -18,6 +18,10 @@ export const queryKeys = {
 
   customWorkouts: ['customWorkouts'],
 
+  plan: ['plan'],
+
+  assessment: ['assessment'],
+
   sessions: {
     all: ['sessions'],
     summaries: ['sessions', 'summaries'],
