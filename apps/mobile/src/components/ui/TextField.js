@@ -23,7 +23,8 @@ export const ErrorText = ({ children }) => (
   </Text>
 );
 
-export function TextField({ label, isLabelHidden = false, hint, error, onBlur, ...inputProps }) {
+/** The input of a TextField, for a layout that shows the label and the error elsewhere. */
+export function TextBox({ label, isInvalid, style, onBlur, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.borderSelected : colors.borderStrong;
 
@@ -33,22 +34,28 @@ export function TextField({ label, isLabelHidden = false, hint, error, onBlur, .
   }
 
   return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={isInvalid}
+      keyboardAppearance="dark"
+      placeholderTextColor={colors.textMuted}
+      style={[INPUT_STYLE, { borderColor: isInvalid ? colors.error : validBorderColor }, style]}
+      onFocus={() => setIsFocused(true)}
+      onBlur={handleBlur}
+      {...inputProps}
+    />
+  );
+}
+
+export function TextField({ label, isLabelHidden = false, hint, error, ...inputProps }) {
+  return (
     <Column gap="$sm">
       {!isLabelHidden && (
         <Text variant="label" aria-hidden>
           {label}
         </Text>
       )}
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        keyboardAppearance="dark"
-        placeholderTextColor={colors.textMuted}
-        style={[INPUT_STYLE, { borderColor: error ? colors.error : validBorderColor }]}
-        onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
-        {...inputProps}
-      />
+      <TextBox label={label} isInvalid={Boolean(error)} {...inputProps} />
       {error ? <ErrorText>{error}</ErrorText> : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </Column>

@@ -18,5 +18,5 @@ export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { StatGrid, StatTile } from './StatTile';
 export { Heading, Text } from './Text';
-export { ErrorText, FormTextField, TextField } from './TextField';
+export { ErrorText, FormTextField, TextBox, TextField } from './TextField';
 export { Touchable } from './Touchable';
