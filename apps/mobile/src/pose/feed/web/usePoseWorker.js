@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { isInferenceDue } from '../../../domain/counting/inferenceRate';
+import { logger } from '../../../utils/logger';
+import { createPoseWorkerClient } from './poseWorkerClient';
+
+/**
+ * Runs the model on the frames of a video element. A frame that arrives during an inference is
+ * dropped. Returns 'modelFailed' once the worker has failed, and null before that.
+ */
+export function usePoseWorker({ videoRef, stream, inferenceIntervalMs, onPose }) {
+  const [fault, setFault] = useState(null);
+  // The runtime is 14 MB, which a user without a camera never needs.
+  const [isModelNeeded, setIsModelNeeded] = useState(false);
+  if (stream && !isModelNeeded) setIsModelNeeded(true);
+
+  const getIntervalMs = useEffectEvent(() => inferenceIntervalMs);
+  const handlePose = useEffectEvent((pose) => {
+    if (stream) onPose(pose);
+  });
+
+  useEffect(() => {
+    if (!isModelNeeded) return;
+    const video = videoRef.current;
+    const workerClient = createPoseWorkerClient({
+      onPose: (pose) => handlePose(pose),
+      onError(error) {
+        logger.error('The pose worker failed', error);
+        setFault('modelFailed');
+      },
+    });
+    let lastInferenceMs = -Infinity;
+    let callbackId = video.requestVideoFrameCallback(handleVideoFrame);
+
+    function handleVideoFrame(timestampMs) {
+      callbackId = video.requestVideoFrameCallback(handleVideoFrame);
+      // A callback can still fire for the last frame of a stream that has just been detached.
+      if (video.readyState < video.HAVE_CURRENT_DATA || !workerClient.isIdle()) return;
+      if (!isInferenceDue(timestampMs - lastInferenceMs, getIntervalMs())) return;
+      lastInferenceMs = timestampMs;
+      workerClient.estimatePose(video, timestampMs);
+    }
+
+    return () => {
+      video.cancelVideoFrameCallback(callbackId);
+      workerClient.terminate();
+    };
+  }, [isModelNeeded, videoRef]);
+
+  return fault;
+}
