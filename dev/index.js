@@ -1,7 +1,9 @@
 import { registerApp } from '@upcurl/mobile/registerApp';
 
 import { localBilling } from './billing/localBilling';
+import { localMediaStore } from './media';
 
 registerApp({
   billing: localBilling,
+  mediaStore: localMediaStore,
 });

@@ -19,3 +19,9 @@ export const mediaItemSchema = z.object({
   // The local calendar day of `createdAt`, fixed when the item is saved.
   day: z.iso.date(),
 });
+
+/** Returns "webm" for "video/webm;codecs=vp8". */
+export function getFileExtension(mimeType) {
+  const [, subtype] = mimeType.split(/[/;]/);
+  return subtype === 'quicktime' ? 'mov' : subtype;
+}

@@ -23,5 +23,5 @@ export async function takePhoto() {
   if (type !== 'image' || width === 0) {
     throw new UnreadablePhotoError(`Cannot decode a file of type ${mimeType} as an image`);
   }
-  return { uri, mimeType };
+  return { uri, mimeType: mimeType ?? 'image/jpeg' };
 }
