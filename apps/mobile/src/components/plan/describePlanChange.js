@@ -2,99 +2,108 @@ import isEqual from 'lodash/isEqual';
 
 import { countMissedSets } from '../../domain/plan/adaptation';
 import { getNextSession } from '../../domain/plan/plan';
-import { buildBlocks, getTargetCaps } from '../../domain/plan/targets';
+import { getTargetCaps } from '../../domain/plan/targets';
 import { describeWorkout } from '../../domain/workouts/describeWorkout';
-import { WORKOUT_TYPE_NAMES } from '../../domain/workouts/workout';
+import { getWorkoutName, isMaxTest } from '../../domain/workouts/workout';
 import { formatCount } from '../../utils/format';
 
-const formatTargets = (type, plan) => describeWorkout({ blocks: buildBlocks(type, plan) }).setsText;
+const listPendingWorkouts = (plan) =>
+  plan.sessions.filter((session) => session.status === 'pending' && !isMaxTest(session));
 
-/** Returns the next workout's type, or the finished one's if the next is a test, which has no targets. */
-function getComparedType({ nextPlan, session }) {
-  const { type } = getNextSession(nextPlan);
-  return type === 'maxtest' ? session.type : type;
+const hasChangedTargets = ({ plan, nextPlan }) =>
+  listPendingWorkouts(nextPlan).some(
+    ({ type }) => !isEqual(plan.targets[type], nextPlan.targets[type]),
+  );
+
+function hasCappedTarget(plan) {
+  const caps = getTargetCaps(plan);
+  return listPendingWorkouts(plan).some(({ type }) =>
+    plan.targets[type].some((value, index) => value === caps[type][index]),
+  );
 }
 
-function compareTargets(change) {
-  const type = getComparedType(change);
-  const before = formatTargets(type, change.plan);
-  const after = formatTargets(type, change.nextPlan);
-  return before === after ? null : { label: WORKOUT_TYPE_NAMES[type], before, after };
+/** Returns the first pending workout whose rounded targets changed, or undefined. */
+function findComparison({ plan, nextPlan }) {
+  return listPendingWorkouts(nextPlan)
+    .map((session) => ({
+      label: `Day ${session.dayIndex + 1} · ${getWorkoutName(session)}`,
+      before: describeWorkout(plan.sessions[session.dayIndex]).setsText,
+      after: describeWorkout(session).setsText,
+    }))
+    .find(({ before, after }) => before !== after);
 }
 
-const formatMissReason = (session) =>
-  session.completed
-    ? `You fell short in ${formatCount(countMissedSets(session), 'set')}.`
-    : 'You ended this workout early.';
-
-const formatCapReason = ({ week }) =>
-  week === 1
-    ? 'Week 1 keeps each set to about 60% of your test.'
-    : 'Sets stop rising at what your test pace allows.';
+function formatReason({ outcome, session }) {
+  if (outcome === 'raised') return 'You hit every target.';
+  if (!session.completed) return 'You ended this workout early.';
+  return `You fell short in ${formatCount(countMissedSets(session), 'set')}.`;
+}
 
 function describeRise(change) {
-  const { plan, nextPlan } = change;
-  const type = getComparedType(change);
-  const caps = getTargetCaps(plan)[type];
-  const reason = 'You hit every target.';
-  if (isEqual(plan.targets[type], caps)) {
-    return {
-      title: 'Targets at their peak',
-      message: `${reason} ${formatCapReason(plan)} Your next test sets new ones.`,
-    };
-  }
-  const title = 'Targets go up 10%';
-  const comparison = compareTargets(change);
-  if (nextPlan.targets[type].some((value, index) => value === caps[index])) {
-    return { title, message: `${reason} ${formatCapReason(plan)}`, comparison };
-  }
-  const message = comparison ? reason : `${reason} That’s less than a rep for now, but it adds up.`;
-  return { title, message, comparison };
+  const capDetail =
+    change.plan.week === 1
+      ? 'Week 1 keeps each set to about 60% of your test.'
+      : 'A set stops rising once it nears your test pace.';
+  if (!hasChangedTargets(change)) return { title: 'Targets are at their peak', detail: capDetail };
+
+  const rise = { title: 'Targets go up 10%', comparison: findComparison(change) };
+  if (hasCappedTarget(change.nextPlan)) return { ...rise, detail: capDetail };
+  if (!rise.comparison) return { ...rise, detail: 'The rise is less than a rep, but it adds up.' };
+  return { ...rise, detail: 'You’re ready for a little more.' };
 }
 
-const describeMiss = ({ session }) => ({
+const describeMiss = () => ({
   title: 'Targets stay the same',
-  message: `${formatMissReason(session)} If you miss the next one too, targets ease by 10%.`,
+  detail: 'If you miss the next one too, they ease by 10%.',
 });
 
 function describeLowering(change) {
-  const reason = `${formatMissReason(change.session)} That’s two misses in a row`;
-  if (isEqual(change.plan.targets, change.nextPlan.targets)) {
-    return {
-      title: 'Targets stay the same',
-      message: `${reason}, but a set can’t go below 1 rep.`,
-    };
+  if (!hasChangedTargets(change)) {
+    return { title: 'Targets stay the same', detail: 'A set can’t go below 1 rep. Keep at it.' };
   }
   return {
     title: 'Targets ease by 10%',
-    message: `${reason}, so the plan backs off.`,
-    comparison: compareTargets(change),
+    detail: 'That’s two misses in a row, so the plan backs off.',
+    comparison: findComparison(change),
   };
 }
 
-function describeRetest({ plan, nextPlan }) {
-  const before = formatCount(plan.baselineMaxReps, 'rep');
-  const after = formatCount(nextPlan.baselineMaxReps, 'rep');
-  return {
-    title: `Week ${plan.week} complete`,
-    message: `Week ${nextPlan.week} starts afresh from this test of ${after}.`,
-    comparison: before === after ? null : { label: 'Baseline', before, after },
-  };
-}
-
-const describeIncompleteTest = ({ plan }) => ({
-  title: 'The test is still to do',
-  message: `You stopped before the minute was up, so your baseline stays at ${formatCount(plan.baselineMaxReps, 'rep')}.`,
+const describeUpcomingTest = () => ({
+  title: 'Your test is next',
+  detail: 'The 60-second test sets next week’s targets.',
 });
 
 const DESCRIBERS_BY_OUTCOME = {
   raised: describeRise,
   missed: describeMiss,
   lowered: describeLowering,
-  retested: describeRetest,
-  testIncomplete: describeIncompleteTest,
 };
 
-/** Returns `{ title, message, comparison }`. The optional comparison is `{ label, before, after }`. */
-export const describePlanChange = ({ outcome, plan, nextPlan, session }) =>
-  DESCRIBERS_BY_OUTCOME[outcome]({ plan, nextPlan, session });
+function describeTestChange({ outcome, plan, nextPlan }) {
+  const before = formatCount(plan.baselineMaxReps, 'rep');
+  const after = formatCount(nextPlan.baselineMaxReps, 'rep');
+  if (outcome === 'testIncomplete') {
+    return {
+      title: 'The test is still to do',
+      message: `You stopped before the minute was up, so your baseline stays at ${before}.`,
+    };
+  }
+  return {
+    title: `Week ${plan.week} complete`,
+    message: `Week ${nextPlan.week} starts afresh from this test of ${after}.`,
+    comparison: before === after ? undefined : { label: 'Baseline', before, after },
+  };
+}
+
+/**
+ * Takes `{ outcome, plan, nextPlan, session }` and returns `{ title, message, comparison }`. The optional
+ * comparison is `{ label, before, after }`.
+ */
+export function describePlanChange(change) {
+  if (isMaxTest(change.session)) return describeTestChange(change);
+  const describeOutcome = isMaxTest(getNextSession(change.nextPlan))
+    ? describeUpcomingTest
+    : DESCRIBERS_BY_OUTCOME[change.outcome];
+  const { title, detail, comparison } = describeOutcome(change);
+  return { title, message: `${formatReason(change)} ${detail}`, comparison };
+}

@@ -18,11 +18,11 @@ const FIRST_WEEK_TYPES = [
 ];
 // Targets peak on day 6, so that day is untimed.
 const LATER_WEEK_TYPES = [
+  'descending',
   'emom',
   'tabata',
   'descending',
   'emom',
-  'tabata',
   'descending',
   'maxtest',
 ];

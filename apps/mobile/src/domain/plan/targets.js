@@ -4,13 +4,8 @@
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 
-import {
-  buildDescendingBlocks,
-  buildEmomBlocks,
-  buildTabataBlocks,
-  TABATA_WORK_SECONDS,
-} from '../workouts/formats';
-import { MAX_TEST_SECONDS, MAX_TEST_WORKOUT } from '../workouts/workout';
+import { buildDescendingBlocks, buildEmomBlocks, buildTabataBlocks } from '../workouts/formats';
+import { MAX_TEST_WORKOUT } from '../workouts/workout';
 
 export const MIN_TARGET_REPS = 1;
 
@@ -26,12 +21,13 @@ const FIRST_WEEK_RATIOS = { min: 0.4, max: 0.6 };
 const FIRST_WEEK_DESCENDING_RATIOS = { first: 0.54, last: 0.4 };
 const DESCENDING_RATIOS = { first: 0.6, last: 0.3 };
 const EMOM_RATIO = 0.4;
-const TABATA_RATIO = 0.2;
+const TABATA_RATIO = 0.18;
 
 // Fractions of the first set's cap, so that sets at their caps still descend.
 const DESCENDING_CAP_RATIOS = { first: 1, last: 0.85 };
 
-const EMOM_MAX_WORK_SECONDS = 40;
+// A set's cap is this many seconds at test pace, which cannot be repeated for a whole interval.
+const MAX_WORK_SECONDS = { descending: 48, emom: 36, tabata: 15 };
 
 // A baseline under MIN_PACE_RPM measures strength, not speed.
 const MIN_PACE_RPM = 20;
@@ -63,10 +59,10 @@ export function getTargetCaps(sizing) {
   const getCap = (workSeconds) => Math.min(Math.floor((paceRpm * workSeconds) / 60), maxReps);
   return {
     descending: interpolateRatios(DESCENDING_CAP_RATIOS, sizing.level).map((ratio) =>
-      Math.max(getCap(MAX_TEST_SECONDS) * ratio, minReps),
+      Math.max(getCap(MAX_WORK_SECONDS.descending) * ratio, minReps),
     ),
-    emom: [getCap(EMOM_MAX_WORK_SECONDS)],
-    tabata: [getCap(TABATA_WORK_SECONDS)],
+    emom: [getCap(MAX_WORK_SECONDS.emom)],
+    tabata: [getCap(MAX_WORK_SECONDS.tabata)],
   };
 }
 

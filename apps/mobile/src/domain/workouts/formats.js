@@ -1,8 +1,7 @@
 const EMOM_ROUND_SECONDS = 60;
 const TABATA_ROUND_COUNT = 8;
+const TABATA_WORK_SECONDS = 20;
 const TABATA_REST_SECONDS = 10;
-
-export const TABATA_WORK_SECONDS = 20;
 
 export function buildDescendingBlocks(setTargets, restSeconds) {
   return setTargets
