@@ -1,1 +1,3 @@
-export const progressRoutes = [];
+import { HistoryScreen } from '../../screens/progress/HistoryScreen';
+
+export const progressRoutes = [{ name: 'History', path: 'history', component: HistoryScreen }];

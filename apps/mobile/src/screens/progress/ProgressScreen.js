@@ -1,5 +1,44 @@
-import { TabScreen } from '../../components/app/TabScreen';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import List from 'lucide-react-native/icons/list';
 
-export function ProgressScreen() {
-  return <TabScreen title="Progress" />;
+import { TabScreen } from '../../components/app/TabScreen';
+import { NoWorkoutsState } from '../../components/history/NoWorkoutsState';
+import { PeriodOverview } from '../../components/progress/PeriodOverview';
+import { PersonalBests } from '../../components/progress/PersonalBests';
+import { Button, Entrance, QueryBoundary } from '../../components/ui';
+import { spacing } from '../../config/theme';
+import { useSessionSummaries } from '../../hooks/sessions/useSessions';
+
+const CONTENT_STYLE = { gap: spacing.md };
+
+export function ProgressScreen({ navigation }) {
+  const summariesQuery = useSessionSummaries();
+  const historyButton = summariesQuery.data?.length > 0 && (
+    <Button
+      label="History"
+      icon={List}
+      variant="secondary"
+      isCompact
+      onPress={() => navigation.navigate('History')}
+    />
+  );
+  return (
+    <TabScreen title="Progress" titleAction={historyButton}>
+      <QueryBoundary queries={[summariesQuery]} errorMessage="Your workouts couldn’t be read.">
+        {(summaries) =>
+          summaries.length === 0 ? (
+            <NoWorkoutsState
+              icon={ChartLine}
+              message="Save your first workout to see charts, streaks and personal bests."
+            />
+          ) : (
+            <Entrance style={CONTENT_STYLE}>
+              <PeriodOverview summaries={summaries} />
+              <PersonalBests summaries={summaries} />
+            </Entrance>
+          )
+        }
+      </QueryBoundary>
+    </TabScreen>
+  );
 }
