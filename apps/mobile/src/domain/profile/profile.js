@@ -24,9 +24,14 @@ export const profileSchema = z.object({
   createdAt: z.int(),
 });
 
-export const settingsSchema = z.object({ hasOnboarded: z.boolean(), isVoiceEnabled: z.boolean() });
+export const settingsSchema = z.object({
+  hasOnboarded: z.boolean(),
+  isVoiceEnabled: z.boolean(),
+  // 'extra' is the entry's extraVideoSource.
+  cameraId: z.enum(['front', 'back', 'extra']).default('front'),
+});
 
-export const DEFAULT_SETTINGS = { hasOnboarded: false, isVoiceEnabled: true };
+export const DEFAULT_SETTINGS = { hasOnboarded: false, isVoiceEnabled: true, cameraId: 'front' };
 
 export function createProfile({ id, country, createdAt }) {
   return {

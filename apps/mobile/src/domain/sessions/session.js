@@ -56,6 +56,8 @@ export const toSessionSummary = ({ sets, reps, ...summary }) => summary;
 
 export const isCountedRep = (rep) => rep.refusalReason === null;
 
+export const isTappedRep = (rep) => rep.minAngleDeg === null;
+
 /** Returns the sessions that count towards the streak and totals: all but assessments. */
 export const selectTrainingSessions = (sessions) =>
   sessions.filter(({ type }) => type !== 'assessment');
