@@ -9,6 +9,8 @@ export const queryKeys = {
 
   profile: ['profile'],
 
+  draft: ['draft'],
+
   settings: ['settings'],
 
   premium: {

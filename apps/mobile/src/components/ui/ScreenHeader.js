@@ -5,10 +5,10 @@ import { IconButton } from './Button';
 import { ContentColumn, Row } from './Layout';
 import { Heading } from './Text';
 
-export function ScreenHeader({ title, right, onBack }) {
+export function ScreenHeader({ title, right, onBack, ...layoutProps }) {
   const navigation = useNavigation();
   return (
-    <ContentColumn paddingHorizontal="$sm" paddingVertical="$xs">
+    <ContentColumn paddingHorizontal="$sm" paddingVertical="$xs" {...layoutProps}>
       <Row gap="$sm">
         <IconButton
           label="Back"

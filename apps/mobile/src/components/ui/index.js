@@ -2,6 +2,7 @@ export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
 export { ChoiceGroup, PillGroup } from './ChoiceGroup';
+export { CompletionMark } from './CompletionMark';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { Entrance } from './Entrance';

@@ -1,0 +1,56 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+
+import { REST_EXTENSION_SEC } from '../../domain/workouts/workoutEngine';
+import { Button, IconButton, Row } from '../ui';
+
+const WIDE_STYLE = { flexGrow: 1, flexShrink: 1 };
+
+const WideButton = (props) => <Button variant="secondary" style={WIDE_STYLE} {...props} />;
+const RoundButton = (props) => <IconButton variant="secondary" size="$control" {...props} />;
+
+export function CounterControls({ view, canCount, isTapCounting, dispatchEvent, onStart, onEnd }) {
+  const { phase, setCount, hasProgress } = view;
+  const canEndSet = phase === 'work' && setCount > 1;
+  const canPause = phase === 'countdown' || phase === 'work' || phase === 'rest';
+  // Pause and End give up their labels when the phase has controls of its own.
+  const EdgeButton = canEndSet || phase === 'rest' ? RoundButton : WideButton;
+  const createHandler = (type) => () => dispatchEvent({ type });
+
+  return (
+    <Row minHeight={canCount ? '$control' : 0} gap="$sm">
+      {canCount && phase === 'setup' && (
+        <WideButton
+          label={isTapCounting ? 'Start counting' : 'Start anyway'}
+          icon={Play}
+          variant={isTapCounting ? 'primary' : 'secondary'}
+          onPress={onStart}
+        />
+      )}
+      {canCount && phase === 'paused' && (
+        <WideButton
+          label="Resume"
+          icon={Play}
+          variant="primary"
+          onPress={createHandler('resume')}
+        />
+      )}
+      {canPause && <EdgeButton label="Pause" icon={Pause} onPress={createHandler('pause')} />}
+      {canEndSet && <WideButton label="End set" onPress={createHandler('endSet')} />}
+      {phase === 'rest' && (
+        <>
+          <WideButton
+            label={`+${REST_EXTENSION_SEC}s`}
+            aria-label={`Add ${REST_EXTENSION_SEC} seconds of rest`}
+            onPress={createHandler('extendRest')}
+          />
+          <WideButton label="Skip" aria-label="Skip rest" onPress={createHandler('skipRest')} />
+        </>
+      )}
+      {hasProgress && phase !== 'finished' && (
+        <EdgeButton label="End" aria-label="End workout" icon={Square} onPress={onEnd} />
+      )}
+    </Row>
+  );
+}

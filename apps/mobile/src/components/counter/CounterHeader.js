@@ -1,0 +1,21 @@
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+
+import { Column, IconButton, ProgressBar } from '../ui';
+import { ScreenHeader } from '../ui/ScreenHeader';
+
+export function CounterHeader({ title, progress, onSwitchCamera }) {
+  return (
+    <Column>
+      <ScreenHeader
+        title={title}
+        maxWidth="100%"
+        right={<IconButton label="Switch camera" icon={SwitchCamera} onPress={onSwitchCamera} />}
+      />
+      {progress !== null && (
+        <Column paddingHorizontal="$md">
+          <ProgressBar label="Workout progress" progress={progress} />
+        </Column>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,98 @@
+import last from 'lodash/last';
+import { useCallback, useEffect, useState } from 'react';
+
+import { getInferenceIntervalMs } from '../../domain/counting/inferenceRate';
+import { isTappedRep } from '../../domain/sessions/session';
+import { isMaxTest } from '../../domain/workouts/workout';
+import { COUNTDOWN_SEC } from '../../domain/workouts/workoutEngine';
+import { useCountingSource } from './useCountingSource';
+import { usePoseCounting } from './usePoseCounting';
+import { useRace } from './useRace';
+import { useVoice } from './useVoice';
+import { useWorkoutRun } from './useWorkoutRun';
+
+const isCameraFailure = (status) => status !== 'starting' && status !== 'running';
+
+function getInferencePhase({ phase, remainingSec }) {
+  // The full rate starts a second early, so that the first rep of a set is seen from its start.
+  if ((phase === 'countdown' || phase === 'rest') && remainingSec <= 1) return 'work';
+  return phase === 'finished' ? 'paused' : phase;
+}
+
+function getInitialSourceId({ reps }, { cameraId }) {
+  return reps.length > 0 && isTappedRep(last(reps)) ? 'tap' : cameraId;
+}
+
+/** Connects the engine, the voice and the camera or tap input of one run. */
+export function useCounter(initialRun, settings) {
+  const speakCue = useVoice(settings.isVoiceEnabled);
+  const { view, dispatchEvent, hasDraftFailed } = useWorkoutRun(initialRun, speakCue);
+  const { handlePose, resetTracking, depth, hint } = usePoseCounting({ dispatchEvent, speakCue });
+  const { selectSource, ...sourceChoice } = useCountingSource(
+    getInitialSourceId(initialRun, settings),
+  );
+  const race = useRace({ isEnabled: isMaxTest(initialRun.workout), view, speakCue });
+  const [cameraStatus, setCameraStatus] = useState('starting');
+  const [cameraKey, setCameraKey] = useState(0);
+
+  const isTapCounting = sourceChoice.source.videoSource === null;
+  const resumesAtOnce = isTapCounting && view.phase === 'setup' && view.hasProgress;
+
+  const handleStatusChange = useCallback(
+    (status) => {
+      setCameraStatus(status);
+      if (!isCameraFailure(status)) return;
+      resetTracking();
+      if (dispatchEvent({ type: 'interrupt' }).status === 'paused') {
+        speakCue({ kind: 'announcement', text: 'The camera stopped. Your workout is paused' });
+      }
+    },
+    [dispatchEvent, resetTracking, speakCue],
+  );
+
+  function restartCamera() {
+    resetTracking();
+    setCameraStatus('starting');
+    setCameraKey((key) => key + 1);
+    dispatchEvent({ type: 'resume' });
+  }
+
+  function switchSource(sourceId) {
+    selectSource(sourceId);
+    restartCamera();
+  }
+
+  function startCountdown() {
+    const countdownSec = isTapCounting ? COUNTDOWN_SEC.tapCounting : COUNTDOWN_SEC.manual;
+    dispatchEvent({ type: 'start', countdownSec });
+  }
+
+  useEffect(() => {
+    if (resumesAtOnce) dispatchEvent({ type: 'start', countdownSec: COUNTDOWN_SEC.tapCounting });
+  }, [resumesAtOnce, dispatchEvent]);
+
+  return {
+    ...sourceChoice,
+    view,
+    race,
+    isTapCounting,
+    hasDraftFailed,
+    dispatchEvent,
+    startCountdown,
+    switchSource,
+    camera: {
+      key: cameraKey,
+      status: cameraStatus,
+      hasFailed: isCameraFailure(cameraStatus),
+      inferenceIntervalMs: getInferenceIntervalMs({
+        phase: getInferencePhase(view),
+        lastRepDurationMs: view.lastRepDurationMs,
+      }),
+      depth,
+      hint,
+      handlePose,
+      handleStatusChange,
+      restartCamera,
+    },
+  };
+}

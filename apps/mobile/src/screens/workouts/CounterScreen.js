@@ -1,0 +1,151 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState } from 'react';
+
+import { CameraStage } from '../../components/counter/CameraStage';
+import { CameraUnavailable } from '../../components/counter/CameraUnavailable';
+import { CoachingBanner } from '../../components/counter/CoachingBanner';
+import { CounterControls } from '../../components/counter/CounterControls';
+import { CounterHeader } from '../../components/counter/CounterHeader';
+import { CounterLayout } from '../../components/counter/CounterLayout';
+import { LiveStats } from '../../components/counter/LiveStats';
+import { PlacementGuide } from '../../components/counter/PlacementGuide';
+import { Readout } from '../../components/counter/Readout';
+import { SourceSheet } from '../../components/counter/SourceSheet';
+import { TapPad } from '../../components/counter/TapPad';
+import { Column, Notice, QueryBoundary } from '../../components/ui';
+import { NoWorkoutState } from '../../components/workouts/NoWorkoutState';
+import { useConfirm } from '../../contexts/ConfirmContext';
+import { getWorkoutName } from '../../domain/workouts/workout';
+import { endRun, resumeRun } from '../../domain/workouts/workoutEngine';
+import { useCounter } from '../../hooks/counter/useCounter';
+import { useCounterLayout } from '../../hooks/counter/useCounterLayout';
+import { useSettings } from '../../hooks/profile/useSettings';
+import { useInitialDraft } from '../../hooks/workouts/useDraft';
+import { useLeaveConfirmation } from '../../hooks/workouts/useLeaveConfirmation';
+import { formatCount } from '../../utils/format';
+
+const END_EARLY_PROMPT = {
+  title: 'End this workout early?',
+  message: 'You can save what you’ve done so far.',
+  confirmLabel: 'End workout',
+  cancelLabel: 'Keep going',
+};
+
+function Counter({ initialRun, settings, navigation }) {
+  const counter = useCounter(initialRun, settings);
+  const layout = useCounterLayout();
+  const requestConfirmation = useConfirm();
+  const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
+
+  const { view, race, camera, source, isTapCounting, dispatchEvent } = counter;
+  const isFinished = view.phase === 'finished';
+
+  const pauseWorkout = () => dispatchEvent({ type: 'pause' });
+
+  function handleSwitchCamera() {
+    dispatchEvent({ type: 'interrupt' });
+    setIsSourceSheetVisible(true);
+  }
+
+  async function handleEnd() {
+    const isEndingEarly = !endRun(dispatchEvent({ type: 'tick' })).completed;
+    if (isEndingEarly) pauseWorkout();
+    const isConfirmed = !isEndingEarly || (await requestConfirmation(END_EARLY_PROMPT));
+    dispatchEvent({ type: isConfirmed ? 'end' : 'resume' });
+  }
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useLeaveConfirmation({
+    isEnabled: view.hasProgress && !isFinished,
+    onLeaveAttempt: pauseWorkout,
+  });
+
+  useEffect(() => {
+    if (isFinished) navigation.replace('Summary');
+  }, [isFinished, navigation]);
+
+  const header = (
+    <CounterHeader
+      title={getWorkoutName(initialRun.workout)}
+      progress={view.progress}
+      onSwitchCamera={handleSwitchCamera}
+    />
+  );
+  const panel =
+    view.phase === 'setup' && !isTapCounting ? (
+      <PlacementGuide layout={layout} />
+    ) : (
+      <>
+        <Readout view={view} isNewBest={race?.isNewBest} layout={layout} />
+        <LiveStats view={view} race={race} layout={layout} />
+      </>
+    );
+  const banner = <CoachingBanner view={view} hint={camera.hint} layout={layout} />;
+
+  return (
+    <>
+      <CounterLayout layout={layout} header={header} panel={!camera.hasFailed && panel}>
+        {counter.hasDraftFailed && (
+          <Notice isError message="Storage is full. Keep Upcurl open until you’ve saved." />
+        )}
+        {camera.hasFailed && view.hasProgress && (
+          <Notice message={`Paused at ${formatCount(view.totalReps, 'rep')}. Nothing is lost.`} />
+        )}
+        {isTapCounting ? (
+          <Column flex={1}>
+            <TapPad
+              isEnabled={view.phase === 'work'}
+              onTap={() => dispatchEvent({ type: 'tap' })}
+            />
+            {banner}
+          </Column>
+        ) : (
+          <CameraStage
+            camera={camera}
+            videoSource={source.videoSource}
+            sessionId={initialRun.id}
+            onOpenPaywall={pauseWorkout}
+          >
+            {banner}
+            {camera.hasFailed && (
+              <CameraUnavailable
+                status={camera.status}
+                fallbackSources={counter.fallbackSources}
+                onSelectSource={counter.switchSource}
+                onRetry={camera.restartCamera}
+              />
+            )}
+          </CameraStage>
+        )}
+        <CounterControls
+          view={view}
+          canCount={!camera.hasFailed}
+          isTapCounting={isTapCounting}
+          dispatchEvent={dispatchEvent}
+          onStart={counter.startCountdown}
+          onEnd={handleEnd}
+        />
+      </CounterLayout>
+      <SourceSheet
+        isVisible={isSourceSheetVisible}
+        sources={counter.sources}
+        sourceId={source.value}
+        onSelect={counter.switchSource}
+        onClose={() => setIsSourceSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+export function CounterScreen({ navigation }) {
+  const draft = useInitialDraft();
+  const settingsQuery = useSettings();
+  if (!draft) return <NoWorkoutState />;
+  return (
+    <QueryBoundary queries={[settingsQuery]} errorMessage="Your settings couldn’t be read.">
+      {(settings) => (
+        <Counter initialRun={resumeRun(draft)} settings={settings} navigation={navigation} />
+      )}
+    </QueryBoundary>
+  );
+}
