@@ -1,0 +1,35 @@
+import { Button, Column, Entrance, Heading, Logo, Row, Screen, Text } from '../ui';
+import { SitUpIllustration } from './SitUpIllustration';
+
+export function WelcomeStep({ onNext }) {
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label="Get started" onPress={onNext} />
+          <Text variant="caption" textAlign="center">
+            Free to try. No account needed.
+          </Text>
+        </>
+      }
+    >
+      <Row justifyContent="center">
+        <Logo />
+      </Row>
+      <Column flexGrow={1} justifyContent="center" gap="$xl">
+        <SitUpIllustration />
+        <Entrance index={1}>
+          <Column gap="$md">
+            <Heading level={1} variant="figure" textAlign="center">
+              {'You sit up.\nUpcurl counts.'}
+            </Heading>
+            <Text color="$textSecondary" textAlign="center">
+              Your camera counts every rep aloud, and your plan grows with you, from your first
+              sit-up to your hundredth.
+            </Text>
+          </Column>
+        </Entrance>
+      </Column>
+    </Screen>
+  );
+}
