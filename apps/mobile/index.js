@@ -1,3 +1,4 @@
 import { registerApp } from './registerApp';
+import { readFirebaseSettings } from './src/config/firebase';
 
-registerApp({});
+registerApp({ firebase: readFirebaseSettings() });

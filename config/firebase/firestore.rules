@@ -60,7 +60,7 @@ service cloud.firestore {
         return hasExactFields(profile,
             ['displayName', 'country', 'level', 'socialLinks', 'blockedUserIds'])
           && isText(profile.displayName, 3, 24)
-          && (profile.country == null || profile.country.matches('[A-Z]{2}'))
+          && profile.country.matches('[A-Z]{2}')
           && profile.level in ['beginner', 'intermediate', 'advanced']
           && areValidLinks(profile.socialLinks)
           && profile.blockedUserIds is list && profile.blockedUserIds.size() <= 1000;

@@ -30,6 +30,10 @@ export const colors = {
   success: '#5BD68A',
   warning: '#FFC24B',
   error: '#FF6B6B',
+
+  gold: '#F2C14E',
+  silver: '#C7CCD1',
+  bronze: '#D9955F',
 };
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };

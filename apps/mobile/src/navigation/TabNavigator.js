@@ -5,6 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import Users from 'lucide-react-native/icons/users';
 
 import { AppErrorBoundary } from '../components/app/AppErrorBoundary';
+import { useUnreadCount } from '../hooks/community/useNotifications';
 import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { JournalScreen } from '../screens/journal/JournalScreen';
@@ -17,6 +18,7 @@ const renderTabBar = (props) => <TabBar {...props} />;
 const renderScreenLayout = ({ children }) => <AppErrorBoundary>{children}</AppErrorBoundary>;
 
 export function TabNavigator() {
+  const unreadCount = useUnreadCount();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
@@ -26,7 +28,7 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} options={{ tabBarIcon: House }} />
       <Tab.Screen name="Progress" component={ProgressScreen} options={{ tabBarIcon: ChartLine }} />
       <Tab.Screen name="Journal" component={JournalScreen} options={{ tabBarIcon: Images }} />
-      <Tab.Screen name="Community" component={CommunityScreen} options={{ tabBarIcon: Users }} />
+      <Tab.Screen name="Community" component={CommunityScreen} options={{ tabBarIcon: Users, tabBarBadge: unreadCount }} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,51 @@
+import { PASSWORD_MIN_LENGTH, signUpSchema } from '../../../domain/community/credentials';
+import { DEFAULT_DISPLAY_NAME } from '../../../domain/profile/profile';
+import { useSignUp } from '../../../hooks/community/useAuth';
+import { useMutationForm } from '../../../hooks/community/useMutationForm';
+import { useProfile } from '../../../hooks/profile/useProfile';
+import { Button, FormTextField } from '../../ui';
+import { MutationError } from '../MutationError';
+import { EmailField, PasswordField } from './CredentialFields';
+
+export function SignUpForm({ email, onChangeMode }) {
+  const localName = useProfile().data?.displayName ?? '';
+  const signUp = useSignUp();
+  const { control, submit, setFocus, getValues } = useMutationForm(signUp, {
+    schema: signUpSchema,
+    defaultValues: {
+      displayName: localName === DEFAULT_DISPLAY_NAME ? '' : localName,
+      email,
+      password: '',
+    },
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Public name"
+        hint="Shown on leaderboards with your country, level and results."
+        autoComplete="off"
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <EmailField control={control} onSubmitEditing={() => setFocus('password')} />
+      <PasswordField
+        control={control}
+        autoComplete="new-password"
+        hint={`At least ${PASSWORD_MIN_LENGTH} characters.`}
+        onSubmitEditing={submit}
+      />
+      <MutationError mutation={signUp} />
+      <Button label="Create account" isLoading={signUp.isPending} onPress={submit} />
+      <Button
+        label="I already have an account"
+        variant="plain"
+        isCompact
+        onPress={() => onChangeMode('signIn', getValues('email'))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { getPeriodEnd } from '@upcurl/functions/shared/periods';
+import { format } from 'date-fns/format';
+import Trophy from 'lucide-react-native/icons/trophy';
+
+import { useUserId } from '../../../hooks/community/useAccount';
+import { useBoardFilters } from '../../../hooks/community/useBoardFilters';
+import { useCurrentMinute } from '../../../hooks/community/useCurrentMinute';
+import { useGroupLeaderboard, useWorldLeaderboard } from '../../../hooks/community/useLeaderboard';
+import { Column, EmptyState, Text } from '../../ui';
+import { LiveList } from '../LiveList';
+import { BoardFilters } from './BoardFilters';
+import { BoardRow } from './BoardRow';
+import { OwnRankCard } from './OwnRankCard';
+
+/** Periods end at midnight UTC, which is shown in the phone's time zone. */
+function ResetTime({ period }) {
+  const endMs = getPeriodEnd(period, useCurrentMinute());
+  return (
+    <Text variant="label" marginBottom="$sm">
+      {period === 'all' ? 'Never resets' : `Resets ${format(endMs, 'EEE d MMM, HH:mm')}`}
+    </Text>
+  );
+}
+
+function Leaderboard({ query, rows, ownRow, groupId, filters }) {
+  const userId = useUserId();
+  return (
+    <Column flex={1} gap="$sm">
+      <LiveList
+        query={query}
+        data={rows}
+        renderItem={({ item }) => <BoardRow {...item} isOwn={item.userId === userId} groupId={groupId} />}
+        bottomPadding={0}
+        errorMessage="The leaderboard couldn’t be loaded."
+        empty={<EmptyState icon={Trophy} title="No results yet" message="The first place is still free." />}
+        ListHeaderComponent={
+          <Column>
+            <BoardFilters />
+            <ResetTime period={filters.period} />
+          </Column>
+        }
+      />
+      {query.data && ownRow !== undefined && <OwnRankCard row={ownRow} filters={filters} />}
+    </Column>
+  );
+}
+
+export function WorldLeaderboard() {
+  const { filters } = useBoardFilters();
+  const leaderboard = useWorldLeaderboard(filters);
+  return <Leaderboard {...leaderboard} filters={filters} />;
+}
+
+export function GroupLeaderboard({ group }) {
+  const { filters } = useBoardFilters();
+  const leaderboard = useGroupLeaderboard(filters, group);
+  return <Leaderboard {...leaderboard} filters={filters} groupId={group.id} />;
+}

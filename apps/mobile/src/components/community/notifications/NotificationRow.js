@@ -1,0 +1,48 @@
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Trophy from 'lucide-react-native/icons/trophy';
+
+import { colors } from '../../../config/theme';
+import { METRIC_NAMES, PERIOD_NAMES } from '../../../domain/community/boards';
+import { getMemberName } from '../../../domain/community/members';
+import { formatCount } from '../../../utils/format';
+import { Card, Column, ListRow } from '../../ui';
+import { CheerButton } from '../CheerButton';
+import { formatTimestamp } from '../formatTimestamp';
+
+const KINDS = {
+  newMax: { Icon: Trophy, verbPhrase: 'set a new max of' },
+  rankUp: { Icon: TrendingUp, verbPhrase: 'passed you with' },
+};
+
+/** `group` is one that the user still shares with the actor, or null. */
+export function NotificationRow({ notification, group, today, onPress }) {
+  const { kind, actorId, value, metric, period, isRead, createdAt } = notification;
+  const { Icon, verbPhrase } = KINDS[kind];
+  const actorName = getMemberName(group, actorId);
+  const title = `${actorName} ${verbPhrase} ${formatCount(value, 'rep')}`;
+  const details = [METRIC_NAMES[metric], PERIOD_NAMES[period], formatTimestamp(createdAt, today)];
+
+  return (
+    <Card
+      variant="list"
+      flexDirection="row"
+      alignItems="center"
+      marginBottom="$sm"
+      paddingRight="$xs"
+      backgroundColor={isRead ? 'transparent' : '$card'}
+    >
+      <Column flex={1}>
+        <ListRow
+          label={[isRead ? title : `Unread: ${title}`, ...details].join(', ')}
+          leading={<Icon size={20} color={isRead ? colors.textMuted : colors.flame} />}
+          title={title}
+          subtitle={details.join(' · ')}
+          color={isRead ? colors.textSecondary : colors.text}
+          trailing={null}
+          onPress={onPress}
+        />
+      </Column>
+      {group && <CheerButton groupId={group.id} recipientId={actorId} recipientName={actorName} />}
+    </Card>
+  );
+}

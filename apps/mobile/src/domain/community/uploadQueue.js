@@ -1,0 +1,111 @@
+import { METRICS } from '@upcurl/functions/shared/leaderboard';
+import { getPeriodEnd, PERIODS } from '@upcurl/functions/shared/periods';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import { z } from 'zod';
+
+import { getSessionResults, isPlausibleSession, isRankableSession } from './results';
+
+/** One account's uploads from one install. */
+export const uploadQueueSchema = z.object({
+  installId: z.string(),
+  // When the account first signed in on this install.
+  linkedAt: z.int(),
+  // The sessions that were queued or declined. None of them is ever added again.
+  seenSessionIds: z.array(z.string()),
+  // The sessions to mark as synced once `results` is empty.
+  pendingSessions: z.array(z.object({ id: z.string(), day: z.string() })),
+  // At most one for each board. The value of a total is this install's whole subtotal.
+  results: z.array(
+    z.object({
+      metric: z.enum(METRICS),
+      period: z.enum(PERIODS),
+      periodKey: z.string(),
+      value: z.int(),
+      sessionId: z.string(),
+    }),
+  ),
+  // This install's accepted subtotals by period key. Deleting a session does not lower them.
+  sentSubtotals: z.record(z.string(), z.int()),
+  // Refusals since the user last dismissed the notice.
+  refusalCount: z.int(),
+});
+
+export const createUploadQueue = ({ installId, linkedAt }) => ({
+  installId,
+  linkedAt,
+  seenSessionIds: [],
+  pendingSessions: [],
+  results: [],
+  sentSubtotals: {},
+  refusalCount: 0,
+});
+
+const getBoardKey = ({ metric, periodKey }) => `${metric}_${periodKey}`;
+
+export function selectUnseenSessions(queue, sessions) {
+  const seenIds = new Set(queue.seenSessionIds);
+  return sessions.filter((session) => !seenIds.has(session.id) && isRankableSession(session));
+}
+
+export function markSessionsSeen(queue, sessions) {
+  const unseenIds = selectUnseenSessions(queue, sessions).map(({ id }) => id);
+  return { ...queue, seenSessionIds: [...queue.seenSessionIds, ...unseenIds] };
+}
+
+function mergeResult(queuedResult, result, sentSubtotals) {
+  if (result.metric === 'maxReps') {
+    return result.value > (queuedResult?.value ?? 0) ? result : queuedResult;
+  }
+  const subtotal = queuedResult?.value ?? sentSubtotals[result.periodKey] ?? 0;
+  return { ...result, value: subtotal + result.value };
+}
+
+/** Skips periods that ended before `linkedAt`, so years of history upload as six writes. */
+function mergeSessionResults({ results, sentSubtotals, linkedAt }, sessions) {
+  const resultsByBoard = new Map(results.map((result) => [getBoardKey(result), result]));
+  for (const session of sortBy(sessions, 'startedAt')) {
+    for (const result of getSessionResults(session)) {
+      if (getPeriodEnd(result.period, session.startedAt) <= linkedAt) continue;
+      const boardKey = getBoardKey(result);
+      resultsByBoard.set(boardKey, mergeResult(resultsByBoard.get(boardKey), result, sentSubtotals));
+    }
+  }
+  return [...resultsByBoard.values()];
+}
+
+/** An implausible session is refused here, before it can merge with valid results. */
+export function enqueueSessions(queue, sessions) {
+  const [accepted, refused] = partition(selectUnseenSessions(queue, sessions), isPlausibleSession);
+  return {
+    ...markSessionsSeen(queue, sessions),
+    pendingSessions: [...queue.pendingSessions, ...accepted.map(({ id, day }) => ({ id, day }))],
+    results: mergeSessionResults(queue, accepted),
+    refusalCount: queue.refusalCount + refused.length,
+  };
+}
+
+/** Keeps a result that a newer session raised while `sentResult` was in flight. */
+function removeResult(results, sentResult) {
+  return results.filter(
+    (result) => getBoardKey(result) !== getBoardKey(sentResult) || result.value > sentResult.value,
+  );
+}
+
+export function recordAcceptance(queue, result) {
+  const subtotal = result.metric === 'totalReps' && { [result.periodKey]: result.value };
+  return {
+    ...queue,
+    results: removeResult(queue.results, result),
+    sentSubtotals: { ...queue.sentSubtotals, ...subtotal },
+  };
+}
+
+export function recordRefusal(queue, result) {
+  return {
+    ...queue,
+    results: removeResult(queue.results, result),
+    pendingSessions: queue.pendingSessions.filter(({ id }) => id !== result.sessionId),
+    refusalCount: queue.refusalCount + 1,
+  };
+}

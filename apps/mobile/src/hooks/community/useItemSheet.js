@@ -1,0 +1,30 @@
+import { useCallback, useRef, useState } from 'react';
+
+/**
+ * State for a Sheet about one item of a list. `item` stays set while the sheet animates out.
+ * `closeThen(action)` defers the action, because iOS cannot present a modal while one is closing.
+ */
+export function useItemSheet() {
+  const [item, setItem] = useState(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const deferredActionRef = useRef(null);
+
+  const open = useCallback((nextItem) => {
+    setItem(nextItem);
+    setIsVisible(true);
+  }, []);
+
+  function closeThen(action) {
+    deferredActionRef.current = action;
+    setIsVisible(false);
+  }
+
+  function handleHidden() {
+    const action = deferredActionRef.current;
+    deferredActionRef.current = null;
+    action?.();
+  }
+
+  const modalProps = { isVisible, onClose: () => closeThen(null), onHidden: handleHidden };
+  return { item, open, closeThen, modalProps };
+}

@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { queryKeys } from '../../config/queryKeys';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { loadBackend } from '../../services/community/backend';
+import { useUserId } from './useAccount';
+import { useIsOffline } from './useConnection';
+
+export const SYNC_RETRY_DELAY_MS = 5000;
+
+/** Calls `run(backend)` until it succeeds, and again when `inputs` or the connection change. */
+export function useSyncTask({ name, inputs, run, ...queryOptions }) {
+  const { firebase } = useDependencies();
+  const userId = useUserId();
+  const isOffline = useIsOffline();
+  useQuery({
+    queryKey: queryKeys.community.syncTask(userId, name, { inputs, isOffline }),
+    queryFn: async () => {
+      await run(await loadBackend(firebase));
+      return null;
+    },
+    retry: true,
+    retryDelay: SYNC_RETRY_DELAY_MS,
+    gcTime: 0,
+    ...queryOptions,
+  });
+}
