@@ -6,4 +6,9 @@ import { localMediaStore } from './media';
 registerApp({
   billing: localBilling,
   mediaStore: localMediaStore,
+import { devFirebase } from './emulators/devFirebase';
+
+registerApp({
+  billing: localBilling,
+  firebase: devFirebase,
 });

@@ -28,7 +28,11 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} options={{ tabBarIcon: House }} />
       <Tab.Screen name="Progress" component={ProgressScreen} options={{ tabBarIcon: ChartLine }} />
       <Tab.Screen name="Journal" component={JournalScreen} options={{ tabBarIcon: Images }} />
-      <Tab.Screen name="Community" component={CommunityScreen} options={{ tabBarIcon: Users, tabBarBadge: unreadCount }} />
+      <Tab.Screen
+        name="Community"
+        component={CommunityScreen}
+        options={{ tabBarIcon: Users, tabBarBadge: unreadCount }}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,6 @@
+import { CommunitySync } from '../community/CommunitySync';
+
 /** Runs the hooks that work for as long as the app is open, whichever screen is shown. */
 export function BackgroundTasks() {
-  return null;
+  return <CommunitySync />;
 }

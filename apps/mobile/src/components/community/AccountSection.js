@@ -58,7 +58,11 @@ export function AccountSection() {
     <Section title="Account">
       <Card variant="list">
         {firebase ? (
-          <QueryBoundary queries={[accountQuery]} errorMessage="Your account couldn’t be read." loading={null}>
+          <QueryBoundary
+            queries={[accountQuery]}
+            errorMessage="Your account couldn’t be read."
+            loading={null}
+          >
             {renderRows}
           </QueryBoundary>
         ) : (

@@ -25,7 +25,9 @@ export function LiveList({ query, errorMessage, empty, bottomPadding = spacing.l
         </LiveQueryBoundary>
       }
       ListFooterComponent={
-        canLoadMore ? <ActivityIndicator aria-label="Loading more" color={colors.textMuted} /> : null
+        canLoadMore ? (
+          <ActivityIndicator aria-label="Loading more" color={colors.textMuted} />
+        ) : null
       }
       {...listProps}
     />

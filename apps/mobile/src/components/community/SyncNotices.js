@@ -38,7 +38,9 @@ export function UploadNotice() {
   const dismissRefusals = useDismissRefusals();
 
   if (isDeletionStarted) {
-    return <Notice isError message="This account is partly deleted. Finish deleting it in Settings." />;
+    return (
+      <Notice isError message="This account is partly deleted. Finish deleting it in Settings." />
+    );
   }
   if (!queue?.refusalCount) return null;
   return (

@@ -62,5 +62,13 @@ export function buildNextEntry({ userId, installId, profile, result, storedEntry
 
   const { displayName, country, level } = profile;
   const board = { metric, period, periodKey };
-  return { userId, displayName, country, level, ...board, ...raisedFields, lastSessionId: sessionId };
+  return {
+    userId,
+    displayName,
+    country,
+    level,
+    ...board,
+    ...raisedFields,
+    lastSessionId: sessionId,
+  };
 }

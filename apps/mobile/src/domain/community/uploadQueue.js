@@ -68,7 +68,10 @@ function mergeSessionResults({ results, sentSubtotals, linkedAt }, sessions) {
     for (const result of getSessionResults(session)) {
       if (getPeriodEnd(result.period, session.startedAt) <= linkedAt) continue;
       const boardKey = getBoardKey(result);
-      resultsByBoard.set(boardKey, mergeResult(resultsByBoard.get(boardKey), result, sentSubtotals));
+      resultsByBoard.set(
+        boardKey,
+        mergeResult(resultsByBoard.get(boardKey), result, sentSubtotals),
+      );
     }
   }
   return [...resultsByBoard.values()];

@@ -8,5 +8,8 @@ export function useBoardFilters() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const filters = useMemo(() => boardFiltersSchema.parse(params ?? {}), [params]);
-  return { filters, setFilter: (name, value) => navigation.setParams({ [name]: value ?? undefined }) };
+  return {
+    filters,
+    setFilter: (name, value) => navigation.setParams({ [name]: value ?? undefined }),
+  };
 }

@@ -33,6 +33,7 @@ function useSetBlocked(isBlocked, successMessage) {
   );
 }
 
-export const useBlockMember = () => useSetBlocked(true, 'Blocked. You can undo this under Members.');
+export const useBlockMember = () =>
+  useSetBlocked(true, 'Blocked. You can undo this under Members.');
 
 export const useUnblockMember = () => useSetBlocked(false, 'Unblocked.');

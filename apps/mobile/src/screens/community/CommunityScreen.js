@@ -18,10 +18,23 @@ export function CommunityScreen({ navigation, route }) {
   const tab = route.params?.tab === 'groups' ? 'groups' : 'leaderboard';
 
   return (
-    <TabScreen title="Community" titleAction={isMember && <NotificationsButton />} scrolls={!isMember}>
+    <TabScreen
+      title="Community"
+      titleAction={isMember && <NotificationsButton />}
+      scrolls={!isMember}
+    >
       <MemberGate>
-        <Column flex={1} gap="$md" marginTop={-spacing.md} paddingBottom={bottomOffset + sizes.tabBar + spacing.sm}>
-          <SectionTabs labels={TAB_LABELS} value={tab} onChange={(nextTab) => navigation.setParams({ tab: nextTab })} />
+        <Column
+          flex={1}
+          gap="$md"
+          marginTop={-spacing.md}
+          paddingBottom={bottomOffset + sizes.tabBar + spacing.sm}
+        >
+          <SectionTabs
+            labels={TAB_LABELS}
+            value={tab}
+            onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+          />
           <OfflineBanner />
           <UploadNotice />
           {tab === 'groups' ? <GroupList /> : <WorldLeaderboard />}

@@ -1,4 +1,8 @@
-import { groupNameSchema, MAX_GROUP_MEMBERS, MAX_GROUPS_PER_USER } from '@upcurl/functions/shared/groups';
+import {
+  groupNameSchema,
+  MAX_GROUP_MEMBERS,
+  MAX_GROUPS_PER_USER,
+} from '@upcurl/functions/shared/groups';
 import { z } from 'zod';
 
 import { MemberGate } from '../../components/community/MemberGate';
@@ -22,11 +26,23 @@ export function CreateGroupScreen() {
     <Screen title="New group">
       <MemberGate>
         <Text color="$textSecondary">
-          A private leaderboard and chat for up to {MAX_GROUP_MEMBERS} people. You can be in {MAX_GROUPS_PER_USER} groups at a time.
+          A private leaderboard and chat for up to {MAX_GROUP_MEMBERS} people. You can be in{' '}
+          {MAX_GROUPS_PER_USER} groups at a time.
         </Text>
-        <FormTextField control={control} name="name" label="Group name" autoCapitalize="words" returnKeyType="done" onSubmitEditing={submit} />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Group name"
+          autoCapitalize="words"
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
         <MutationError mutation={createGroup} />
-        <Button label="Create group" isLoading={createGroup.isPending || createGroup.isSuccess} onPress={submit} />
+        <Button
+          label="Create group"
+          isLoading={createGroup.isPending || createGroup.isSuccess}
+          onPress={submit}
+        />
       </MemberGate>
     </Screen>
   );

@@ -17,7 +17,11 @@ const TAB_PANELS = { leaderboard: GroupLeaderboard, chat: Chat, members: MemberL
 function NotMemberState() {
   const openGroupList = useOpenGroupList();
   return (
-    <EmptyState icon={Users} title="You’re not in this group" message="Ask one of its members for an invite.">
+    <EmptyState
+      icon={Users}
+      title="You’re not in this group"
+      message="Ask one of its members for an invite."
+    >
       <Button label="See my groups" onPress={openGroupList} />
     </EmptyState>
   );
@@ -43,7 +47,11 @@ export function GroupScreen({ navigation, route: { params } }) {
   return (
     <Screen title={group.name} scrolls={false}>
       <Column flex={1} gap="$md" marginTop={-spacing.md} paddingBottom="$md">
-        <SectionTabs labels={TAB_LABELS} value={tab} onChange={(nextTab) => navigation.setParams({ tab: nextTab })} />
+        <SectionTabs
+          labels={TAB_LABELS}
+          value={tab}
+          onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+        />
         <OfflineBanner />
         <Panel key={group.id} group={group} />
       </Column>

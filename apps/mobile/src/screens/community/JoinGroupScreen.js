@@ -35,7 +35,11 @@ function JoinForm({ initialCode }) {
         onSubmitEditing={submit}
       />
       <MutationError mutation={joinGroup} />
-      <Button label="Join group" isLoading={joinGroup.isPending || joinGroup.isSuccess} onPress={submit} />
+      <Button
+        label="Join group"
+        isLoading={joinGroup.isPending || joinGroup.isSuccess}
+        onPress={submit}
+      />
     </>
   );
 }
@@ -44,7 +48,10 @@ export function JoinGroupScreen({ route }) {
   const code = route.params?.code ?? '';
   return (
     <Screen title="Join a group">
-      <MemberGate title="You’re invited" message="Groups need an account. Your invite will be waiting here afterwards.">
+      <MemberGate
+        title="You’re invited"
+        message="Groups need an account. Your invite will be waiting here afterwards."
+      >
         <JoinForm key={code} initialCode={code} />
       </MemberGate>
     </Screen>

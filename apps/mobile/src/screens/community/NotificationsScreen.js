@@ -49,7 +49,14 @@ export function NotificationsScreen({ navigation }) {
 
   function renderNotification({ item }) {
     const group = findActorGroup(groups, item);
-    return <NotificationRow notification={item} group={group} today={today} onPress={() => openBoard(item, group)} />;
+    return (
+      <NotificationRow
+        notification={item}
+        group={group}
+        today={today}
+        onPress={() => openBoard(item, group)}
+      />
+    );
   }
 
   return (
@@ -62,7 +69,11 @@ export function NotificationsScreen({ navigation }) {
           renderItem={renderNotification}
           errorMessage="Your notifications couldn’t be loaded."
           empty={
-            <EmptyState icon={Bell} title="Nothing new" message="You’ll hear when someone in your groups sets a new max or passes you." />
+            <EmptyState
+              icon={Bell}
+              title="Nothing new"
+              message="You’ll hear when someone in your groups sets a new max or passes you."
+            />
           }
         />
       </MemberGate>

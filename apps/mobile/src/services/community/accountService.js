@@ -78,12 +78,17 @@ class AccountService {
     return this.#syncMutex.runExclusive(async () => {
       const account = await this.readAccount();
       if (!account.user) return account;
-      const syncedProfile = await reconcileProfiles(backend, account.user.id, account.syncedProfile);
+      const syncedProfile = await reconcileProfiles(
+        backend,
+        account.user.id,
+        account.syncedProfile,
+      );
       if (!syncedProfile) await backend.auth.reloadUser();
       const changes = syncedProfile ? { syncedProfile } : {};
       // The user may have signed out during the requests.
       return updateAccount(
-        ({ user }) => user?.id === account.user.id && { ...changes, isDeletionStarted: !syncedProfile },
+        ({ user }) =>
+          user?.id === account.user.id && { ...changes, isDeletionStarted: !syncedProfile },
       );
     });
   }

@@ -37,7 +37,12 @@ export function DeleteAccountDialog({ isVisible, onClose }) {
     >
       <PasswordField control={control} returnKeyType="done" />
       <MutationError mutation={deleteAccount} />
-      <Button label="Delete account" variant="danger" isLoading={deleteAccount.isPending} onPress={submit} />
+      <Button
+        label="Delete account"
+        variant="danger"
+        isLoading={deleteAccount.isPending}
+        onPress={submit}
+      />
       <Button label="Cancel" variant="plain" disabled={deleteAccount.isPending} onPress={onClose} />
     </Dialog>
   );

@@ -12,7 +12,11 @@ export function HistoryConsentDialog() {
       message={`Another account has used this phone. Add its saved workouts to the leaderboards as ${user?.email} only if they are yours.`}
     >
       <Button label="Add them" onPress={() => answer({ isAccepted: true })} />
-      <Button label="Only new workouts" variant="secondary" onPress={() => answer({ isAccepted: false })} />
+      <Button
+        label="Only new workouts"
+        variant="secondary"
+        onPress={() => answer({ isAccepted: false })}
+      />
     </Dialog>
   );
 }

@@ -21,8 +21,18 @@ export function SignInForm({ email, onChangeMode }) {
       <MutationError mutation={signIn} />
       <Button label="Sign in" isLoading={signIn.isPending} onPress={submit} />
       <Column>
-        <Button label="Create an account" variant="plain" isCompact onPress={() => changeMode('signUp')} />
-        <Button label="Forgot your password?" variant="plain" isCompact onPress={() => changeMode('reset')} />
+        <Button
+          label="Create an account"
+          variant="plain"
+          isCompact
+          onPress={() => changeMode('signUp')}
+        />
+        <Button
+          label="Forgot your password?"
+          variant="plain"
+          isCompact
+          onPress={() => changeMode('reset')}
+        />
       </Column>
     </>
   );

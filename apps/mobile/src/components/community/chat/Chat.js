@@ -43,7 +43,11 @@ export function Chat({ group }) {
         inverted={messages.length > 0}
         errorMessage="The chat couldn’t be loaded."
         empty={
-          <EmptyState icon={MessageCircle} title="No messages yet" message="Say hello, or cheer someone from the leaderboard." />
+          <EmptyState
+            icon={MessageCircle}
+            title="No messages yet"
+            message="Say hello, or cheer someone from the leaderboard."
+          />
         }
       />
       <Composer groupId={group.id} onSent={scrollToNewest} />

@@ -40,7 +40,14 @@ export function Composer({ groupId, onSent }) {
             onSubmitEditing={handleSend}
           />
         </Column>
-        <IconButton label="Send" icon={ArrowUp} variant="primary" size="$control" disabled={!canSend} onPress={handleSend} />
+        <IconButton
+          label="Send"
+          icon={ArrowUp}
+          variant="primary"
+          size="$control"
+          disabled={!canSend}
+          onPress={handleSend}
+        />
       </Row>
     </Column>
   );

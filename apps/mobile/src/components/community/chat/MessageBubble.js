@@ -12,7 +12,11 @@ const BUBBLE_SURFACE = {
   paddingVertical: '$sm',
   borderRadius: '$dialog',
 };
-const OWN_SURFACE = { ...BUBBLE_SURFACE, backgroundColor: '$fillStrong', borderBottomRightRadius: '$sm' };
+const OWN_SURFACE = {
+  ...BUBBLE_SURFACE,
+  backgroundColor: '$fillStrong',
+  borderBottomRightRadius: '$sm',
+};
 const MATE_SURFACE = { ...BUBBLE_SURFACE, backgroundColor: '$card', borderBottomLeftRadius: '$sm' };
 
 export const MessageBubble = memo(function MessageBubble({
@@ -40,7 +44,12 @@ export const MessageBubble = memo(function MessageBubble({
       </Text>
       <Row gap="$sm">
         {isCheer && <PartyPopper size={18} color={colors.flame} />}
-        <Text color={textColor} fontFamily={isCheer ? '$semibold' : '$regular'} flexShrink={1} minWidth={0}>
+        <Text
+          color={textColor}
+          fontFamily={isCheer ? '$semibold' : '$regular'}
+          flexShrink={1}
+          minWidth={0}
+        >
           {text}
         </Text>
       </Row>

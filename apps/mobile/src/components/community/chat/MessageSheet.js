@@ -49,7 +49,9 @@ export function MessageSheet({ group, sheet: { item: message, closeThen, modalPr
             title="Delete for everyone"
             color={colors.error}
             trailing={null}
-            onPress={() => closeThen(() => deleteMessage.mutate({ groupId, messageId: message.id }))}
+            onPress={() =>
+              closeThen(() => deleteMessage.mutate({ groupId, messageId: message.id }))
+            }
           />
         </Card>
       ) : (

@@ -17,8 +17,18 @@ function GroupActions() {
   const buttonProps = { variant: 'secondary', isCompact: true, style: ACTION_STYLE };
   return (
     <Row flexWrap="wrap" gap="$sm" marginBottom="$lg">
-      <Button {...buttonProps} label="New group" icon={Plus} onPress={() => navigation.navigate('CreateGroup')} />
-      <Button {...buttonProps} label="Join by code" icon={Ticket} onPress={() => navigation.navigate('JoinGroup')} />
+      <Button
+        {...buttonProps}
+        label="New group"
+        icon={Plus}
+        onPress={() => navigation.navigate('CreateGroup')}
+      />
+      <Button
+        {...buttonProps}
+        label="Join by code"
+        icon={Ticket}
+        onPress={() => navigation.navigate('JoinGroup')}
+      />
     </Row>
   );
 }
@@ -47,7 +57,11 @@ export function GroupList() {
       ListHeaderComponent={GroupActions}
       errorMessage="Your groups couldn’t be loaded."
       empty={
-        <EmptyState icon={Users} title="No groups yet" message="Start one for your friends, or join theirs with an invite code." />
+        <EmptyState
+          icon={Users}
+          title="No groups yet"
+          message="Start one for your friends, or join theirs with an invite code."
+        />
       }
     />
   );

@@ -58,7 +58,13 @@ export function InviteCard({ group, isOwner }) {
       </Row>
       <Row flexWrap="wrap" gap="$sm">
         {!hasExpired && (
-          <Button label="Share invite" icon={Share2} isCompact style={ACTION_STYLE} onPress={shareInvite} />
+          <Button
+            label="Share invite"
+            icon={Share2}
+            isCompact
+            style={ACTION_STYLE}
+            onPress={shareInvite}
+          />
         )}
         {isOwner && <RenewButton groupId={group.id} hasExpired={hasExpired} />}
       </Row>

@@ -29,6 +29,12 @@ export function LeaveGroupButton({ group }) {
   }
 
   return (
-    <Button label="Leave group" icon={LogOut} variant="secondary" isLoading={leaveGroup.isPending} onPress={handleLeave} />
+    <Button
+      label="Leave group"
+      icon={LogOut}
+      variant="secondary"
+      isLoading={leaveGroup.isPending}
+      onPress={handleLeave}
+    />
   );
 }

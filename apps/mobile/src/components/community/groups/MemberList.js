@@ -27,7 +27,9 @@ export function MemberList({ group }) {
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.id === userId ? `${member.displayName} (you)` : member.displayName}
-      subtitle={member.socialLinks.map(({ platform }) => SOCIAL_PLATFORM_NAMES[platform]).join(' · ')}
+      subtitle={member.socialLinks
+        .map(({ platform }) => SOCIAL_PLATFORM_NAMES[platform])
+        .join(' · ')}
       trailing={renderBadge(member.id)}
       onPress={() => memberSheet.open(member)}
     />

@@ -15,7 +15,9 @@ import { BlockRow } from './BlockRow';
 function SocialLinkRow({ link }) {
   const showToast = useToast();
   const openLink = () =>
-    Linking.openURL(getSocialProfileUrl(link)).catch(() => showToast('That link couldn’t be opened.'));
+    Linking.openURL(getSocialProfileUrl(link)).catch(() =>
+      showToast('That link couldn’t be opened.'),
+    );
   return (
     <ListRow
       role="link"
@@ -57,7 +59,13 @@ export function MemberSheet({ group, sheet: { item: member, closeThen, modalProp
         <Card variant="list">
           <BlockRow memberId={member.id} memberName={member.displayName} closeThen={closeThen} />
           {group.ownerId === userId && (
-            <ListRow icon={UserMinus} title="Remove from group" color={colors.error} trailing={null} onPress={() => closeThen(handleRemove)} />
+            <ListRow
+              icon={UserMinus}
+              title="Remove from group"
+              color={colors.error}
+              trailing={null}
+              onPress={() => closeThen(handleRemove)}
+            />
           )}
         </Card>
       )}

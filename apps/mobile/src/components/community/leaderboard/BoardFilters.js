@@ -23,7 +23,12 @@ const MENU_SURFACE = { flexDirection: 'row', alignItems: 'center', gap: '$xs' };
 
 function MenuButton({ name, value, onPress }) {
   return (
-    <Touchable label={`${name}: ${value}`} style={MENU_STYLE} surface={MENU_SURFACE} onPress={onPress}>
+    <Touchable
+      label={`${name}: ${value}`}
+      style={MENU_STYLE}
+      surface={MENU_SURFACE}
+      onPress={onPress}
+    >
       <Text variant="caption" fontFamily="$semibold" color="$text" flexShrink={1} numberOfLines={1}>
         {value}
       </Text>
@@ -52,8 +57,18 @@ export function BoardFilters() {
   return (
     <Column>
       <Column gap="$sm">
-        <PillGroup label="Metric" options={METRIC_OPTIONS} value={metric} onChange={changeFilter('metric')} />
-        <PillGroup label="Period" options={PERIOD_OPTIONS} value={period} onChange={changeFilter('period')} />
+        <PillGroup
+          label="Metric"
+          options={METRIC_OPTIONS}
+          value={metric}
+          onChange={changeFilter('metric')}
+        />
+        <PillGroup
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={changeFilter('period')}
+        />
       </Column>
       <Row justifyContent="space-between" gap="$lg">
         <MenuButton
@@ -61,14 +76,33 @@ export function BoardFilters() {
           value={country ? getCountryName(country) : ALL_COUNTRIES}
           onPress={() => setOpenSheet('country')}
         />
-        <MenuButton name="Level" value={LEVEL_NAMES[level] ?? ALL_LEVELS} onPress={() => setOpenSheet('level')} />
+        <MenuButton
+          name="Level"
+          value={LEVEL_NAMES[level] ?? ALL_LEVELS}
+          onPress={() => setOpenSheet('level')}
+        />
       </Row>
-      <Sheet title="Country" scrolls={false} isVisible={openSheet === 'country'} onClose={closeSheet}>
-        <PillGroup label="Region" options={countryOptions} value={country} onChange={changeFilter('country')} />
+      <Sheet
+        title="Country"
+        scrolls={false}
+        isVisible={openSheet === 'country'}
+        onClose={closeSheet}
+      >
+        <PillGroup
+          label="Region"
+          options={countryOptions}
+          value={country}
+          onChange={changeFilter('country')}
+        />
         <CountryList value={country} onChange={changeFilter('country')} />
       </Sheet>
       <Sheet title="Level" isVisible={openSheet === 'level'} onClose={closeSheet}>
-        <ChoiceGroup label="Level" options={LEVEL_OPTIONS} value={level} onChange={changeFilter('level')} />
+        <ChoiceGroup
+          label="Level"
+          options={LEVEL_OPTIONS}
+          value={level}
+          onChange={changeFilter('level')}
+        />
       </Sheet>
     </Column>
   );

@@ -18,7 +18,13 @@ const formatRank = (rank) =>
 function RankMark({ rank }) {
   const podiumColor = PODIUM_COLORS[rank];
   return (
-    <Row minWidth={RANK_SIZE} minHeight={RANK_SIZE} justifyContent="center" borderRadius="$round" backgroundColor={podiumColor}>
+    <Row
+      minWidth={RANK_SIZE}
+      minHeight={RANK_SIZE}
+      justifyContent="center"
+      borderRadius="$round"
+      backgroundColor={podiumColor}
+    >
       <Text variant="button" color={podiumColor ? '$textInverse' : '$textSecondary'}>
         {formatRank(rank)}
       </Text>
@@ -72,7 +78,12 @@ export const BoardRow = memo(function BoardRow({ isOwn, groupId, ...entry }) {
         <Column width="$touchTarget" height="$touchTarget">
           {!isOwn && (
             // A new result can be cheered again.
-            <CheerButton key={entry.value} groupId={groupId} recipientId={entry.userId} recipientName={entry.displayName} />
+            <CheerButton
+              key={entry.value}
+              groupId={groupId}
+              recipientId={entry.userId}
+              recipientName={entry.displayName}
+            />
           )}
         </Column>
       )}

@@ -29,10 +29,18 @@ function Leaderboard({ query, rows, ownRow, groupId, filters }) {
       <LiveList
         query={query}
         data={rows}
-        renderItem={({ item }) => <BoardRow {...item} isOwn={item.userId === userId} groupId={groupId} />}
+        renderItem={({ item }) => (
+          <BoardRow {...item} isOwn={item.userId === userId} groupId={groupId} />
+        )}
         bottomPadding={0}
         errorMessage="The leaderboard couldn’t be loaded."
-        empty={<EmptyState icon={Trophy} title="No results yet" message="The first place is still free." />}
+        empty={
+          <EmptyState
+            icon={Trophy}
+            title="No results yet"
+            message="The first place is still free."
+          />
+        }
         ListHeaderComponent={
           <Column>
             <BoardFilters />

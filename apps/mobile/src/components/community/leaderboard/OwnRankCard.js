@@ -8,7 +8,8 @@ const UNRANKED_HINTS = {
 };
 
 function getUnrankedHint({ metric, country, level }, profile) {
-  const isFilteredOut = (country && country !== profile?.country) || (level && level !== profile?.level);
+  const isFilteredOut =
+    (country && country !== profile?.country) || (level && level !== profile?.level);
   return isFilteredOut ? 'Your country or level is outside these filters.' : UNRANKED_HINTS[metric];
 }
 

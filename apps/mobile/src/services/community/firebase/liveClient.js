@@ -39,7 +39,9 @@ export class LiveClient {
   watchConnection(path, { onData, onError }) {
     const documentRef = liveSdk.doc(this.#firestore, path);
     const handleSnapshot = ({ metadata }) => onData(!metadata.fromCache);
-    return { unsubscribe: liveSdk.onSnapshot(documentRef, LISTEN_OPTIONS, handleSnapshot, onError) };
+    return {
+      unsubscribe: liveSdk.onSnapshot(documentRef, LISTEN_OPTIONS, handleSnapshot, onError),
+    };
   }
 
   watchDocument(path, { onData, onError }) {
@@ -77,7 +79,10 @@ export class LiveClient {
         page.lastDocument = docs.at(-1);
         if (!pages.at(-1).items) return;
         // An item that moves is in two pages until both have reported.
-        const items = uniqBy(pages.flatMap(({ items: pageItems }) => pageItems), 'id');
+        const items = uniqBy(
+          pages.flatMap(({ items: pageItems }) => pageItems),
+          'id',
+        );
         onData({ items, hasMore: isLastPageFull() });
       };
       page.unsubscribe?.();

@@ -45,7 +45,9 @@ export class RestClient {
 
   async addDocument(path, data) {
     const collection = restSdk.collection(this.#firestore, path);
-    await applyTimeout(restSdk.addDoc(collection, { ...data, createdAt: restSdk.serverTimestamp() }));
+    await applyTimeout(
+      restSdk.addDoc(collection, { ...data, createdAt: restSdk.serverTimestamp() }),
+    );
   }
 
   updateDocuments(paths, changes) {

@@ -1,0 +1,15 @@
+import firebaseConfig from '../../firebase.json';
+import { PROJECT_ID } from './project.mjs';
+
+const { auth, firestore, functions } = firebaseConfig.emulators;
+
+/** Returns the FirebaseSettings for emulators that run on `host`. */
+export const createEmulatorSettings = (host) => ({
+  options: { apiKey: 'demo-key', projectId: PROJECT_ID },
+  emulators: {
+    host,
+    authPort: auth.port,
+    firestorePort: firestore.port,
+    functionsPort: functions.port,
+  },
+});

@@ -1,0 +1,59 @@
+import { parseArgs } from 'node:util';
+
+import spawn from 'cross-spawn';
+
+import { startEmulators } from './emulators/startEmulators.mjs';
+import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins.mjs';
+
+const { values: options } = parseArgs({
+  options: { lan: { type: 'boolean' }, port: { type: 'string', default: '8081' } },
+});
+
+const shutdown = new AbortController();
+for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signalName, () => shutdown.abort());
+}
+
+/** Resolves with whether the community is available. */
+async function startCommunity() {
+  console.log('Starting the Firebase emulators…');
+  try {
+    await startEmulators({ isLan: options.lan, signal: shutdown.signal });
+    const { seedCommunity } = await import('./seed/seedCommunity.mjs');
+    await seedCommunity();
+  } catch (error) {
+    if (!shutdown.signal.aborted) {
+      console.warn(`${error.message}\nRunning the guest app, without the community.`);
+    }
+    return false;
+  }
+  const emails = TEST_LOGINS.map(({ email }) => email).join(' or ');
+  console.log(`Sign in as ${emails}, with the password ${TEST_PASSWORD}`);
+  return true;
+}
+
+function startExpo(hasCommunity) {
+  const hostFlag = options.lan ? '--lan' : '--localhost';
+  const expo = spawn('expo', ['start', '--web', hostFlag, '--port', options.port], {
+    cwd: import.meta.dirname,
+    stdio: 'inherit',
+    env: {
+      // Otherwise the CLI asks Expo's servers about versions, and fails without a network.
+      EXPO_OFFLINE: '1',
+      ...process.env,
+      EXPO_PUBLIC_EMULATORS: hasCommunity ? 'on' : 'off',
+    },
+  });
+  shutdown.signal.addEventListener('abort', () => expo.kill());
+  expo.on('exit', (exitCode) => {
+    process.exitCode = exitCode ?? 0;
+    shutdown.abort();
+  });
+}
+
+// Keeps Google's client libraries from probing for a cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+process.on('exit', () => shutdown.abort());
+
+const hasCommunity = await startCommunity();
+if (!shutdown.signal.aborted) startExpo(hasCommunity);
