@@ -1,10 +1,14 @@
 import { registerApp } from '@upcurl/mobile/registerApp';
+import { Platform } from 'react-native';
 
+import { athleteVideoSource } from './athlete/videoSource';
 import { localBilling } from './billing/localBilling';
 import { localMediaStore } from './media';
 
 registerApp({
   billing: localBilling,
+  // The athlete is drawn on a canvas, which only a browser has.
+  extraVideoSource: Platform.OS === 'web' ? athleteVideoSource : null,
   mediaStore: localMediaStore,
 import { devFirebase } from './emulators/devFirebase';
 

@@ -33,9 +33,7 @@ export function createPoseWorkerClient({ onPose, onError }) {
 
   return {
     isIdle: () => isIdle,
-    estimatePose(video, timestampMs) {
-      // A VideoFrame refers to the camera's buffer, so the main thread copies no pixels.
-      const frame = new VideoFrame(video, { timestamp: timestampMs * 1000 });
+    estimatePose(frame, timestampMs) {
       isIdle = false;
       worker.postMessage({ type: 'frame', frame, timestampMs }, [frame]);
     },

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-const VIDEO_CONSTRAINTS = { width: 640, height: 480, frameRate: 30 };
+// No height is given, because the browser would crop a wide camera to match it.
+const VIDEO_CONSTRAINTS = { width: 640, frameRate: 30 };
 const FACING_MODES = { front: 'user', back: 'environment' };
 const CLOSED_STATE = { stream: null, fault: null };
 // No event announces that another app has released the camera.

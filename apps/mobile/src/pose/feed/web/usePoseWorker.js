@@ -5,6 +5,19 @@ import { logger } from '../../../utils/logger';
 import { createPoseWorkerClient } from './poseWorkerClient';
 
 /**
+ * A VideoFrame refers to the camera's buffer, so the main thread copies no pixels. Returns null when the
+ * element has no frame, as between two streams.
+ */
+function captureFrame(video) {
+  try {
+    return new VideoFrame(video);
+  } catch (error) {
+    if (error.name === 'InvalidStateError') return null;
+    throw error;
+  }
+}
+
+/**
  * Runs the model on the frames of a video element. A frame that arrives during an inference is
  * dropped. Returns 'modelFailed' once the worker has failed, and null before that.
  */
@@ -34,11 +47,12 @@ export function usePoseWorker({ videoRef, stream, inferenceIntervalMs, onPose })
 
     function handleVideoFrame(timestampMs) {
       callbackId = video.requestVideoFrameCallback(handleVideoFrame);
-      // A callback can still fire for the last frame of a stream that has just been detached.
-      if (video.readyState < video.HAVE_CURRENT_DATA || !workerClient.isIdle()) return;
+      if (!workerClient.isIdle()) return;
       if (!isInferenceDue(timestampMs - lastInferenceMs, getIntervalMs())) return;
+      const frame = captureFrame(video);
+      if (!frame) return;
       lastInferenceMs = timestampMs;
-      workerClient.estimatePose(video, timestampMs);
+      workerClient.estimatePose(frame, timestampMs);
     }
 
     return () => {
