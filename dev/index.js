@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { athleteVideoSource } from './athlete/videoSource';
 import { localBilling } from './billing/localBilling';
+import { devFirebase } from './emulators/devFirebase';
 import { localMediaStore } from './media';
 
 registerApp({
@@ -10,9 +11,5 @@ registerApp({
   // The athlete is drawn on a canvas, which only a browser has.
   extraVideoSource: Platform.OS === 'web' ? athleteVideoSource : null,
   mediaStore: localMediaStore,
-import { devFirebase } from './emulators/devFirebase';
-
-registerApp({
-  billing: localBilling,
   firebase: devFirebase,
 });
