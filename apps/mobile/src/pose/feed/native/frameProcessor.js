@@ -2,7 +2,6 @@ import uniqueId from 'lodash/uniqueId';
 import { Platform } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { isInferenceDue } from '../../../domain/counting/inferenceRate';
 import { createPoseTracker } from '../../pipeline/poseTracker';
 import { estimatePose } from './frameInference';
 
@@ -53,7 +52,7 @@ export function createFrameProcessor({ engine, intervalMs, onPose, onFailure }) 
     const state = getProcessorState(processorId);
     try {
       const timestampMs = toMonotonicTime(state, frame.timestamp * msPerTimestampUnit);
-      if (!isInferenceDue(timestampMs - state.lastInferenceMs, intervalMs.getDirty())) return;
+      if (timestampMs - state.lastInferenceMs < intervalMs.getDirty()) return;
       state.lastInferenceMs = timestampMs;
       scheduleOnRN(onPose, estimatePose(state, engine, frame, timestampMs));
       state.failureCount = 0;

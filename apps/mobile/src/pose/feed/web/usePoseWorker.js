@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { isInferenceDue } from '../../../domain/counting/inferenceRate';
 import { logger } from '../../../utils/logger';
 import { createPoseWorkerClient } from './poseWorkerClient';
 
@@ -48,7 +47,7 @@ export function usePoseWorker({ videoRef, stream, inferenceIntervalMs, onPose })
     function handleVideoFrame(timestampMs) {
       callbackId = video.requestVideoFrameCallback(handleVideoFrame);
       if (!workerClient.isIdle()) return;
-      if (!isInferenceDue(timestampMs - lastInferenceMs, getIntervalMs())) return;
+      if (timestampMs - lastInferenceMs < getIntervalMs()) return;
       const frame = captureFrame(video);
       if (!frame) return;
       lastInferenceMs = timestampMs;
