@@ -1,0 +1,27 @@
+import range from 'lodash/range';
+import { expect, test } from 'vitest';
+
+import { createHintSchedule } from './hintSchedule';
+
+test('a lasting problem is repeated less and less often', () => {
+  const schedule = createHintSchedule();
+  const spokenSeconds = range(120).filter((second) => {
+    const isDue = schedule.isHintDue('noPerson', second * 1000);
+    if (isDue) schedule.recordHint('noPerson', second * 1000);
+    return isDue;
+  });
+  expect(spokenSeconds).toEqual([0, 15, 45, 105]);
+});
+
+test('a different problem is due at once', () => {
+  const schedule = createHintSchedule();
+  schedule.recordHint('noPerson', 0);
+  expect(schedule.isHintDue('tooClose', 1)).toBe(true);
+});
+
+test('a problem that returns after the history is cleared is due at once', () => {
+  const schedule = createHintSchedule();
+  schedule.recordHint('noPerson', 0);
+  schedule.clearHistory();
+  expect(schedule.isHintDue('noPerson', 1)).toBe(true);
+});
