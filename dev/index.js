@@ -2,6 +2,7 @@ import { registerApp } from '@upcurl/mobile/registerApp';
 import { Platform } from 'react-native';
 
 import { athleteVideoSource } from './athlete/videoSource';
+import { billingSimulatorRoute } from './billing/BillingSimulatorScreen';
 import { localBilling } from './billing/localBilling';
 import { devFirebase } from './emulators/devFirebase';
 import { localMediaStore } from './media';
@@ -12,4 +13,5 @@ registerApp({
   extraVideoSource: Platform.OS === 'web' ? athleteVideoSource : null,
   mediaStore: localMediaStore,
   firebase: devFirebase,
+  extraRoutes: [billingSimulatorRoute],
 });

@@ -39,6 +39,8 @@ export const queryKeys = {
 
   customWorkouts: ['customWorkouts'],
 
+  licenses: ['licenses'],
+
   plan: ['plan'],
 
   assessment: ['assessment'],

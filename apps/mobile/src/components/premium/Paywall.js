@@ -1,10 +1,8 @@
 import { useHasBilling } from '../../hooks/premium/usePurchases';
-import { Button, Heading, Notice, Sheet } from '../ui';
+import { Button, Heading, Sheet } from '../ui';
 import { BenefitList, BENEFITS } from './BenefitList';
+import { NoBillingNotice } from './NoBillingNotice';
 import { PurchasePanel } from './PurchasePanel';
-
-export const NO_BILLING_MESSAGE =
-  'This build of Upcurl has no purchases, so Premium can’t be bought or restored.';
 
 const DEFAULT_HEADLINE = 'Get more from every rep';
 
@@ -19,7 +17,7 @@ export function Paywall({ isVisible, feature, status, onPurchasePending, onClose
         {isPremium ? 'Premium is unlocked' : offerHeadline}
       </Heading>
       <BenefitList leadingFeature={feature} />
-      {!hasBilling && <Notice message={NO_BILLING_MESSAGE} />}
+      {!hasBilling && <NoBillingNotice />}
       {hasBilling && !isPremium && (
         <PurchasePanel status={status} onPurchasePending={onPurchasePending} />
       )}

@@ -1,4 +1,5 @@
 import { useBuyProduct, useProducts, useRestorePurchases } from '../../hooks/premium/usePurchases';
+import { LegalLinks } from '../legal/LegalLinks';
 import { Button, Column, LoadingState, Notice, QueryBoundary } from '../ui';
 import { ProductOffer } from './ProductOffer';
 import { RestoreNotice } from './RestoreNotice';
@@ -9,6 +10,7 @@ const STATUS_MESSAGES = {
   pending:
     'Your purchase is waiting for approval. Premium unlocks as soon as the store confirms it.',
   expired: 'Your subscription has ended. Everything you made with it is still here.',
+  unknown: 'Your subscription couldn’t be checked. If you have one, restore your purchases.',
 };
 
 function PurchaseNotice({ buyMutation, status }) {
@@ -61,14 +63,17 @@ export function PurchasePanel({ status, onPurchasePending }) {
         )}
       </QueryBoundary>
       <RestoreNotice restoreMutation={restoreMutation} />
-      <Button
-        label="Restore purchases"
-        variant="plain"
-        isCompact
-        isLoading={restoreMutation.isPending}
-        disabled={buyMutation.isPending}
-        onPress={handleRestore}
-      />
+      <Column>
+        <Button
+          label="Restore purchases"
+          variant="plain"
+          isCompact
+          isLoading={restoreMutation.isPending}
+          disabled={buyMutation.isPending}
+          onPress={handleRestore}
+        />
+        <LegalLinks />
+      </Column>
     </Column>
   );
 }

@@ -1,8 +1,9 @@
+import { getPremiumStatus } from '../../domain/premium/entitlement';
 import { Notice } from '../ui';
 
 /** The result of `restoreMutation`, once it has one. */
-export function RestoreNotice({ restoreMutation, isPremium = false }) {
-  if (restoreMutation.isError) {
+export function RestoreNotice({ restoreMutation: { isError, isSuccess, data, submittedAt } }) {
+  if (isError) {
     return (
       <Notice
         isError
@@ -10,14 +11,10 @@ export function RestoreNotice({ restoreMutation, isPremium = false }) {
       />
     );
   }
-  if (!restoreMutation.isSuccess) return null;
-  return (
-    <Notice
-      message={
-        isPremium
-          ? 'Premium is restored.'
-          : 'No active subscription was found for this store account.'
-      }
-    />
+  if (!isSuccess) return null;
+  return getPremiumStatus(data, submittedAt) === 'active' ? (
+    <Notice message="Premium is restored." />
+  ) : (
+    <Notice message="No active subscription was found for this store account." />
   );
 }

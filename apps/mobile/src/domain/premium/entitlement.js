@@ -10,9 +10,10 @@ export const entitlementSchema = z.object({
   expiresAt: z.number().nullable().default(null),
 });
 
-/** Returns 'none', 'active' or 'expired'. `entitlement` is nullish when nothing was bought. */
+/** `entitlement` is null when nothing was bought, and undefined until a read succeeds. */
 export function getPremiumStatus(entitlement, now) {
-  if (!entitlement) return 'none';
+  if (entitlement === undefined) return 'unknown';
+  if (entitlement === null) return 'none';
   return entitlement.active && now < (entitlement.expiresAt ?? Infinity) ? 'active' : 'expired';
 }
 

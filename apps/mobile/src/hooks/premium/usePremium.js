@@ -4,6 +4,6 @@ import { PremiumContext } from '../../contexts/PremiumContext';
 
 /**
  * Returns `{ isLoading, isPremium, canUse(feature), openPaywall(feature) }`, and for display also
- * `status` ('none', 'pending', 'active' or 'expired') and `expiresAt`.
+ * `status` ('unknown', 'none', 'pending', 'active' or 'expired') and `expiresAt`.
  */
 export const usePremium = () => useContext(PremiumContext);

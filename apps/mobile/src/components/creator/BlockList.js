@@ -1,0 +1,28 @@
+import { colors } from '../../config/theme';
+import { formatCount, formatDuration } from '../../utils/format';
+import { Card, Row, Text } from '../ui';
+import { BLOCK_KINDS } from './blockKinds';
+
+export function formatBlock({ kind, targetReps, seconds }) {
+  if (kind === 'reps') return formatCount(targetReps, 'rep');
+  return `${formatDuration(seconds)} ${BLOCK_KINDS[kind].name.toLowerCase()}`;
+}
+
+export function BlockList({ blocks }) {
+  return (
+    <Card variant="list" role="list" aria-label="Blocks">
+      {blocks.map((block, index) => {
+        const Icon = BLOCK_KINDS[block.kind].icon;
+        const color = block.kind === 'rest' ? colors.textMuted : colors.text;
+        return (
+          <Row key={index} role="listitem" gap="$md" paddingVertical="$md">
+            <Icon size={20} color={color} />
+            <Text variant="strong" color={color}>
+              {formatBlock(block)}
+            </Text>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Timer from 'lucide-react-native/icons/timer';
+
+export const BLOCK_KINDS = {
+  reps: { name: 'Reps', icon: Repeat, unitSuffix: '' },
+  time: { name: 'Timed', icon: Timer, unitSuffix: ' s' },
+  rest: { name: 'Rest', icon: Pause, unitSuffix: ' s' },
+};
