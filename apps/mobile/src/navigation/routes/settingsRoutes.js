@@ -1,3 +1,4 @@
+import { CustomWorkoutScreen } from '../../screens/creator/CustomWorkoutScreen';
 import { WorkoutCreatorScreen } from '../../screens/creator/WorkoutCreatorScreen';
 import { EditProfileScreen } from '../../screens/settings/EditProfileScreen';
 import { PrivacyScreen, TermsScreen } from '../../screens/settings/LegalScreens';
@@ -10,6 +11,7 @@ export const settingsRoutes = [
   { name: 'Privacy', path: 'privacy', component: PrivacyScreen },
   { name: 'Terms', path: 'terms', component: TermsScreen },
   { name: 'Licenses', path: 'licenses', component: LicensesScreen },
+  { name: 'CustomWorkout', path: 'custom-workouts/:workoutId', component: CustomWorkoutScreen },
   {
     name: 'WorkoutCreator',
     path: 'creator',

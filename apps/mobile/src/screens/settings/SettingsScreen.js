@@ -4,6 +4,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { BackupSection } from '../../components/backup/BackupSection';
+import { AccountSection } from '../../components/community/AccountSection';
 import { ProfileCard } from '../../components/profile/ProfileCard';
 import { CountryTile, LevelTile } from '../../components/profile/ProfileTiles';
 import { PremiumSection } from '../../components/settings/PremiumSection';
@@ -45,6 +46,7 @@ export function SettingsScreen({ navigation }) {
         )}
       </QueryBoundary>
       <PremiumSection />
+      <AccountSection />
       <BackupSection />
       <RouteSection title="Tools" routes={extraRoutes} />
       <RouteSection title="About" routes={LEGAL_ROUTES} />
