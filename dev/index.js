@@ -6,6 +6,7 @@ import { billingSimulatorRoute } from './billing/BillingSimulatorScreen';
 import { localBilling } from './billing/localBilling';
 import { devFirebase } from './emulators/devFirebase';
 import { localMediaStore } from './media';
+import { widgetPreviewRoute } from './widgets/widgetPreviewRoute';
 
 registerApp({
   billing: localBilling,
@@ -13,5 +14,5 @@ registerApp({
   extraVideoSource: Platform.OS === 'web' ? athleteVideoSource : null,
   mediaStore: localMediaStore,
   firebase: devFirebase,
-  extraRoutes: [billingSimulatorRoute],
+  extraRoutes: [billingSimulatorRoute, widgetPreviewRoute],
 });
