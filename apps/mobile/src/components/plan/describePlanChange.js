@@ -54,7 +54,7 @@ function describeRise(change) {
 
 const describeMiss = () => ({
   title: 'Targets stay the same',
-  detail: 'If you miss the next one too, they ease by 10%.',
+  detail: 'If you miss the next one too, targets ease by 10%.',
 });
 
 function describeLowering(change) {

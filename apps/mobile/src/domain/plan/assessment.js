@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { AGE_GROUPS, SEXES } from './norms';
 
+const SUGGESTED_LEVEL_MIN_REPS = { intermediate: 20, advanced: 45 };
+
 export const assessmentSchema = z.object({
   // The `startedAt` of the last assessment whose questions were answered.
   testStartedAt: z.int().nonnegative(),
@@ -16,4 +18,10 @@ export function findPendingAssessment({ summaries, plan, assessment }) {
   if (!plan) return newestTest;
   const isAnswered = assessment !== null && newestTest.startedAt <= assessment.testStartedAt;
   return isAnswered || newestTest.imported ? null : newestTest;
+}
+
+/** Returns the level that the question starts on. The user has the final choice. */
+export function suggestLevel(maxReps) {
+  if (maxReps >= SUGGESTED_LEVEL_MIN_REPS.advanced) return 'advanced';
+  return maxReps >= SUGGESTED_LEVEL_MIN_REPS.intermediate ? 'intermediate' : 'beginner';
 }

@@ -3,6 +3,8 @@
 export const SEXES = ['female', 'male'];
 export const AGE_GROUPS = ['18-25', '26-35', '36-45', '46-55', '56-65', '66+'];
 
+export const EMPTY_NORM_GROUP = { ageGroup: null, sex: null };
+
 // The lowest score of each band, in the order of AGE_GROUPS.
 const BANDS = [
   { band: 'veryPoor', male: [0, 0, 0, 0, 0, 0], female: [0, 0, 0, 0, 0, 0] },
@@ -16,10 +18,18 @@ const BANDS = [
 
 export const BAND_COUNT = BANDS.length;
 
-/** `bandIndex` counts from the lowest band. `next` is `{ band, minReps }`, or null in the highest. */
+/** `bandIndex` counts from the lowest band. `nextBandMinReps` is null in the highest. */
 export function rateMaxReps(maxReps, { ageGroup, sex }) {
   const ageIndex = AGE_GROUPS.indexOf(ageGroup);
   const bands = BANDS.map((row) => ({ band: row.band, minReps: row[sex][ageIndex] }));
   const bandIndex = bands.findLastIndex(({ minReps }) => maxReps >= minReps);
-  return { band: bands[bandIndex].band, bandIndex, next: bands[bandIndex + 1] ?? null };
+  return {
+    band: bands[bandIndex].band,
+    bandIndex,
+    nextBandMinReps: bands[bandIndex + 1]?.minReps ?? null,
+  };
 }
+
+export const isNormGroupComplete = ({ ageGroup, sex }) => ageGroup !== null && sex !== null;
+
+export const formatAgeGroup = (ageGroup) => ageGroup.replace('-', '–');
