@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
+import { addDaysToDay, formatDayAs } from '../domain/progress/calendarDay';
 
-import { addDaysToDay, parseDay } from '../domain/progress/calendarDay';
+const MAX_MINUTES_SHOWN = 600;
 
 const numberFormat = new Intl.NumberFormat('en-US');
 
@@ -20,9 +20,16 @@ export function formatDuration(totalSeconds) {
   return hours > 0 ? `${hours}:${padDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+/** Formats whole seconds in one rounded unit, which cannot be mistaken for a time of day. */
+export function formatRoundedDuration(totalSeconds) {
+  if (totalSeconds < 60) return `${totalSeconds} s`;
+  const minutes = Math.round(totalSeconds / 60);
+  return minutes <= MAX_MINUTES_SHOWN ? `${minutes} min` : `${Math.round(minutes / 60)} h`;
+}
+
 export function formatDay(day, today) {
   if (day === today) return 'Today';
   if (day === addDaysToDay(today, -1)) return 'Yesterday';
   const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
-  return format(parseDay(day), isCurrentYear ? 'EEE d MMM' : 'd MMM yyyy');
+  return formatDayAs(day, isCurrentYear ? 'EEE d MMM' : 'd MMM yyyy');
 }

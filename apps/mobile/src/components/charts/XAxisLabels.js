@@ -1,10 +1,10 @@
 import { Column, Text } from '../ui';
 import { Y_AXIS_WIDTH } from './chartAxis';
 
-const LABEL_WIDTH = 48;
+const LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 20;
 const CHARACTER_WIDTH = 7;
-const LABEL_GAP = 8;
+const LABEL_GAP = 7;
 
 /** Shows the `axisLabel` of every nth point, as many as fit in `width`. */
 export function XAxisLabels({ points, width }) {

@@ -4,12 +4,15 @@ export const PLOT_HEIGHT = 132;
 export const Y_AXIS_WIDTH = 34;
 
 const SECTION_COUNT = 3;
+const STEP_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 
 /** Returns a whole, round step with which SECTION_COUNT sections reach `maxValue`. */
 export function getAxisStep(maxValue) {
   const minStep = Math.max(1, maxValue / SECTION_COUNT);
-  const precision = Math.max(1, 10 ** Math.floor(Math.log10(minStep)) / 2);
-  return Math.ceil(minStep / precision) * precision;
+  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+  return STEP_FACTORS.map((factor) => factor * magnitude).find(
+    (step) => step >= minStep && Number.isInteger(step),
+  );
 }
 
 // Hermes on iOS lacks the compact notation of Intl.NumberFormat.
@@ -23,6 +26,8 @@ export function getAxisProps(points, width) {
     height: PLOT_HEIGHT,
     endSpacing: 0,
     disableScroll: true,
+    // The axis has a fixed width. The card's text, which scales, gives every value.
+    allowFontScaling: false,
     noOfSections: SECTION_COUNT,
     stepValue,
     maxValue: stepValue * SECTION_COUNT,
@@ -33,7 +38,7 @@ export function getAxisProps(points, width) {
     xAxisLabelsHeight: 0,
     yAxisThickness: 0,
     yAxisLabelWidth: Y_AXIS_WIDTH,
-    yAxisLabelContainerStyle: { alignItems: 'flex-start' },
+    yAxisLabelContainerStyle: { justifyContent: 'flex-start' },
     yAxisTextStyle: { color: colors.textMuted, fontFamily: fontFamilies.medium, fontSize: 11 },
   };
 }

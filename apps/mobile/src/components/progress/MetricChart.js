@@ -2,15 +2,16 @@ import maxBy from 'lodash/maxBy';
 import { useMemo } from 'react';
 
 import { colors } from '../../config/theme';
-import { formatAxisLabel, formatPeriod } from '../../domain/progress/periodLabels';
-import { formatCount } from '../../utils/format';
+import { formatAxisLabel, formatBucket } from '../../domain/progress/periodLabels';
+import { formatCount, formatNumber } from '../../utils/format';
 import { ChartCard } from '../charts/ChartCard';
 
 const METRICS = {
   totalReps: {
     title: 'Total reps',
     unitName: 'rep',
-    describePeak: (peak, bucketUnit) => `Best ${bucketUnit}: ${peak.label}, ${peak.valueText}`,
+    describePeak: (peak, bucketUnit) =>
+      `Best ${bucketUnit}: ${peak.label} (${formatNumber(peak.value)})`,
   },
   maxSetReps: {
     title: 'Max reps',
@@ -35,7 +36,7 @@ export function MetricChart({ metric, period, buckets, headlineValue, children }
         // A line passes over a rest day instead of dropping to 0.
         value: bucket[metric] || null,
         valueText: formatCount(bucket[metric], unitName),
-        label: formatPeriod(bucket),
+        label: formatBucket(bucket),
         axisLabel: formatAxisLabel(bucket, period),
       })),
     [buckets, metric, period, unitName],

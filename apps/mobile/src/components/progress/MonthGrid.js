@@ -5,7 +5,7 @@ const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 // Rounded down, so that rounding in layout never wraps the seventh cell.
 const CELL_WIDTH_PERCENT = Math.floor(10_000 / DAYS_PER_WEEK) / 100;
 const CELL_WIDTH = `${CELL_WIDTH_PERCENT}%`;
-const MARK_SIZE = 32;
+const MARK_SIZE = 30;
 
 function DayCell({ calendarDay: { day, dayOfMonth, isActive }, today }) {
   return (

@@ -1,20 +1,11 @@
-import { formatNumber } from '../../utils/format';
+import { formatNumber, formatRoundedDuration } from '../../utils/format';
 import { Card, Column, Text } from '../ui';
-
-const MAX_MINUTES_SHOWN = 600;
-
-function formatTrainingTime(durationSec) {
-  const minutes = Math.ceil(durationSec / 60);
-  return minutes <= MAX_MINUTES_SHOWN
-    ? `${minutes} min`
-    : `${formatNumber(Math.round(minutes / 60))} h`;
-}
 
 export function PeriodFigures({ report }) {
   const figures = {
     Workouts: formatNumber(report.workoutCount),
     'Active days': formatNumber(report.activeDayCount),
-    Time: formatTrainingTime(report.durationSec),
+    Time: formatRoundedDuration(report.durationSec),
   };
   return (
     <Card flexDirection="row" flexWrap="wrap">

@@ -6,7 +6,6 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useMemo } from 'react';
 
 import { colors } from '../../config/theme';
 import { getPersonalBests } from '../../domain/progress/personalBests';
@@ -26,7 +25,7 @@ const BEST_ICONS = {
 export function PersonalBests({ summaries }) {
   const navigation = useNavigation();
   const today = useToday();
-  const bests = useMemo(() => getPersonalBests(summaries), [summaries]);
+  const bests = getPersonalBests(summaries);
   if (bests.length === 0) return null;
   return (
     <Section title="Personal bests">

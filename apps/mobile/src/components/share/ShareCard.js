@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { colors, spacing } from '../../config/theme';
 import { formatDayAs } from '../../domain/progress/calendarDay';
 import { getWorkoutName } from '../../domain/workouts/workout';
-import { formatCount, formatDuration, formatNumber } from '../../utils/format';
+import { formatCount, formatNumber, formatRoundedDuration } from '../../utils/format';
 import { Column, Logo, Row, Text } from '../ui';
 import { RepBurst } from './RepBurst';
 
@@ -17,7 +17,7 @@ const CARD_STYLE = {
 /** The image that a user shares. `ref` is the view to capture. */
 export function ShareCard({ ref, session, width }) {
   const details = [
-    formatDuration(session.durationSec),
+    formatRoundedDuration(session.durationSec),
     session.verified ? 'Counted by camera' : 'Counted by hand',
   ];
   return (

@@ -67,6 +67,6 @@ export function parseBackup(text) {
   return {
     ...envelope,
     customWorkouts: parseItems(customWorkoutSchema, envelope, 'customWorkouts'),
-    sessions: parseItems(backupSessionSchema, envelope, 'sessions'),
+    sessions: parseItems(z.compile(backupSessionSchema), envelope, 'sessions'),
   };
 }

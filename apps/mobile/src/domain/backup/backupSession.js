@@ -33,5 +33,11 @@ export const toImportedSession = ({ reps, ...session }) => ({
   ...session,
   imported: true,
   synced: false,
-  reps: reps.t.map((_time, index) => mapValues(reps, (column) => column[index])),
+  reps: reps.t.map((t, index) => ({
+    t,
+    durationMs: reps.durationMs[index],
+    depthOk: reps.depthOk[index],
+    minAngleDeg: reps.minAngleDeg[index],
+    refusalReason: reps.refusalReason[index],
+  })),
 });

@@ -1,3 +1,4 @@
+import words from 'lodash/words';
 import { unparse } from 'papaparse';
 
 import { getWorkoutName, WORKOUT_TYPE_NAMES } from '../workouts/workout';
@@ -5,15 +6,21 @@ import { getWorkoutName, WORKOUT_TYPE_NAMES } from '../workouts/workout';
 // Without a byte-order mark, Excel reads UTF-8 as the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-// A spreadsheet evaluates a formula, and converts "20-15-10", "1e3", "May 5" or "true", quoted or not.
-const NON_TEXT_PATTERNS = [
-  /^[\s=+\-@＝＋－＠]/,
-  /^[\d\s.,:/%$€£()+e-]*\d[\s.%$€£)]*([ap]m?)?$/,
-  /^[\d\s./-]*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\s.,/-]*\d[\d\s.,/-]*$/,
-  /^\d+[\s./-]*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*$/,
-  /^(true|false)$/,
-];
-const NON_TEXT_PATTERN = new RegExp(NON_TEXT_PATTERNS.map(({ source }) => source).join('|'), 'i');
+// A spreadsheet evaluates a formula, and converts "20-15-10", "May 5" or "true", quoted or not.
+const FORMULA_PATTERN = /^[\s=+\-@＝＋－＠]/;
+const BOOLEAN_PATTERN = /^(true|false)$/i;
+const NUMERIC_WORD_PATTERN =
+  /^(e|[ap]m?|jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?)$/i;
+
+const resemblesNumberOrDate = (text) =>
+  /\d/.test(text) &&
+  words(text.replace(/\d/g, ' ')).every((word) => NUMERIC_WORD_PATTERN.test(word));
+
+function escapeText(text) {
+  const isConverted =
+    FORMULA_PATTERN.test(text) || BOOLEAN_PATTERN.test(text) || resemblesNumberOrDate(text);
+  return isConverted ? `'${text}` : text;
+}
 
 const formatBoolean = (value) => (value ? 'yes' : 'no');
 
@@ -22,7 +29,7 @@ const COLUMNS = {
   Date: ({ day }) => day,
   'Started (UTC)': ({ startedAt }) =>
     new Date(startedAt).toISOString().slice(0, 19).replace('T', ' '),
-  Workout: getWorkoutName,
+  Workout: (summary) => escapeText(getWorkoutName(summary)),
   Type: ({ type }) => WORKOUT_TYPE_NAMES[type],
   Reps: ({ totalReps }) => totalReps,
   'Best set': ({ maxSetReps }) => maxSetReps,
@@ -34,11 +41,9 @@ const COLUMNS = {
   Completed: ({ completed }) => formatBoolean(completed),
 };
 
-/** Returns one row a session. Text that a spreadsheet would not keep as text gets a leading apostrophe. */
+/** Returns one row a session. A name that a spreadsheet would convert gets a leading apostrophe. */
 export function serializeWorkoutsCsv(summaries) {
   const cellGetters = Object.values(COLUMNS);
   const rows = summaries.map((summary) => cellGetters.map((getCell) => getCell(summary)));
-  return (
-    BYTE_ORDER_MARK + unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: NON_TEXT_PATTERN })
-  );
+  return BYTE_ORDER_MARK + unparse([Object.keys(COLUMNS), ...rows]);
 }

@@ -1,18 +1,27 @@
 import { getISODay } from 'date-fns/getISODay';
+import min from 'lodash/min';
 import range from 'lodash/range';
 
 import { listActiveDays, selectDayRange } from './activeDays';
 import { getMonthKey, parseDay } from './calendarDay';
-import { listPeriods } from './periods';
+import { getEarlierMonth, listPeriods } from './periods';
 
 export const DAYS_PER_WEEK = 7;
 
+/** A year shows its own months, all time the latest 12, and a week or a month its latest one. */
+function listCalendarMonths(period, today) {
+  if (period.unit === 'year') return listPeriods('month', period);
+  const lastDay = min([period.lastDay, today]);
+  const { firstDay } = getEarlierMonth(lastDay, period.unit === 'all' ? 11 : 0);
+  return listPeriods('month', { firstDay, lastDay });
+}
+
 /**
- * Returns the months that overlap `dayRange`. Each is a period with `days`, which are
+ * Returns the calendar's months for `period`. Each is a period with `days`, which are
  * `{ day, dayOfMonth, row, column, isActive }` in a grid whose first column is Monday.
  */
-export function buildCalendarMonths(summaries, dayRange) {
-  const months = listPeriods('month', dayRange);
+export function buildCalendarMonths(summaries, period, today) {
+  const months = listCalendarMonths(period, today);
   const monthRange = { firstDay: months[0].firstDay, lastDay: months.at(-1).lastDay };
   const activeDays = new Set(
     selectDayRange(listActiveDays(summaries), monthRange).map(({ day }) => day),

@@ -1,4 +1,3 @@
-import { subMonths } from 'date-fns/subMonths';
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import min from 'lodash/min';
@@ -6,9 +5,9 @@ import sumBy from 'lodash/sumBy';
 
 import { selectTrainingSessions } from '../sessions/session';
 import { listActiveDays, selectDayRange, sumReps } from './activeDays';
-import { addDaysToDay, parseDay, toDay, toDayNumber } from './calendarDay';
+import { addDaysToDay, toDayNumber } from './calendarDay';
 import { memoizeByReference } from './memoizeByReference';
-import { getPeriod, getPreviousPeriod, listPeriods } from './periods';
+import { getEarlierMonth, getPeriod, getPreviousPeriod, listPeriods } from './periods';
 import { getLongestStreak } from './streak';
 
 const BUCKET_UNITS = { week: 'day', month: 'day', year: 'month' };
@@ -16,9 +15,6 @@ const BUCKET_UNITS = { week: 'day', month: 'day', year: 'month' };
 const BUCKET_KEY_LENGTHS = { day: 10, month: 7, year: 4 };
 const MIN_ALL_TIME_MONTHS = 6;
 const MAX_MONTH_BUCKETS = 36;
-
-const getMonthsEarlier = (day, monthCount) =>
-  getPeriod('month', toDay(subMonths(parseDay(day), monthCount)));
 
 export const getFirstSessionDay = memoizeByReference((summaries) =>
   min(summaries.map(({ day }) => day)),
@@ -28,14 +24,14 @@ export const getFirstSessionDay = memoizeByReference((summaries) =>
 export function getAllTimePeriod(summaries, today) {
   const firstDay = min([
     getPeriod('month', getFirstSessionDay(summaries) ?? today).firstDay,
-    getMonthsEarlier(today, MIN_ALL_TIME_MONTHS - 1).firstDay,
+    getEarlierMonth(today, MIN_ALL_TIME_MONTHS - 1).firstDay,
   ]);
   return { unit: 'all', firstDay, lastDay: getPeriod('month', today).lastDay };
 }
 
 function getBucketUnit({ unit, firstDay, lastDay }) {
   if (unit !== 'all') return BUCKET_UNITS[unit];
-  return firstDay > getMonthsEarlier(lastDay, MAX_MONTH_BUCKETS).lastDay ? 'month' : 'year';
+  return firstDay > getEarlierMonth(lastDay, MAX_MONTH_BUCKETS).lastDay ? 'month' : 'year';
 }
 
 /**

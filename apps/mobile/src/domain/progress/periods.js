@@ -5,6 +5,7 @@ import { endOfYear } from 'date-fns/endOfYear';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
+import { subMonths } from 'date-fns/subMonths';
 
 import { addDaysToDay, parseDay, toDay } from './calendarDay';
 
@@ -26,6 +27,9 @@ export const getPreviousPeriod = ({ unit, firstDay }) =>
   getPeriod(unit, addDaysToDay(firstDay, -1));
 
 export const getNextPeriod = ({ unit, lastDay }) => getPeriod(unit, addDaysToDay(lastDay, 1));
+
+export const getEarlierMonth = (day, monthCount) =>
+  getPeriod('month', toDay(subMonths(parseDay(day), monthCount)));
 
 /** Returns the periods of `unit` that overlap the range from `firstDay` to `lastDay`. */
 export function listPeriods(unit, { firstDay, lastDay }) {

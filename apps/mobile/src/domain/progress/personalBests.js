@@ -4,6 +4,7 @@ import { formatCount, formatNumber } from '../../utils/format';
 import { selectTrainingSessions } from '../sessions/session';
 import { isMaxTest } from '../workouts/workout';
 import { listActiveDays } from './activeDays';
+import { memoizeByReference } from './memoizeByReference';
 
 /** Returns `{ value, session }` for the highest value above 0. The earliest session keeps a tie. */
 function findBestSession(sessions, getValue) {
@@ -66,14 +67,14 @@ const BEST_KINDS = {
 };
 
 /** Returns the bests that exist, each as `{ kind, label, value, valueText, session }`. */
-export function getPersonalBests(summaries) {
-  return Object.entries(BEST_KINDS).flatMap(([kind, { label, formatValue, findRecord }]) => {
+export const getPersonalBests = memoizeByReference((summaries) =>
+  Object.entries(BEST_KINDS).flatMap(([kind, { label, formatValue, findRecord }]) => {
     const record = findRecord(summaries);
     return record?.value > 0
       ? { kind, label, valueText: formatValue(record.value), ...record }
       : [];
-  });
-}
+  }),
+);
 
 /**
  * Returns the bests that `session` raises, each with its `previousValue`. A first result beats nothing

@@ -8,7 +8,7 @@ import { UnreadableRecordError } from '../storage/recordFormat';
 import { largeRecordStore, recordStore } from '../storage/recordStore';
 import { getMonthIndexKey, getSessionKeyPrefix, MONTH_INDEX_PREFIX } from './sessionKeys';
 
-const monthIndexSchema = z.array(sessionSummarySchema);
+const monthIndexSchema = z.compile(z.array(sessionSummarySchema));
 
 export async function listMonthKeys() {
   const indexKeys = await recordStore.listKeys(MONTH_INDEX_PREFIX);

@@ -2,12 +2,16 @@ import { Mutex } from 'async-mutex';
 import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
+import { z } from 'zod';
 
 import { getMonthKey } from '../../domain/progress/calendarDay';
 import { sessionSchema, sortNewestFirst, toSessionSummary } from '../../domain/sessions/session';
 import { largeRecordStore } from '../storage/recordStore';
 import { listMonthKeys, readMonthIndex, writeMonthIndex } from './monthIndex';
 import { getSessionKey } from './sessionKeys';
+
+// Compiled, because an export or an import validates every rep ever done.
+const recordSchema = z.compile(sessionSchema);
 
 const groupByMonth = (sessions) => Object.entries(groupBy(sessions, ({ day }) => getMonthKey(day)));
 
@@ -25,7 +29,7 @@ class SessionService {
 
   /** Adds `sets` and `reps` to a summary. They are empty if the record was moved to quarantine. */
   async readSession(summary) {
-    const record = await largeRecordStore.read(getSessionKey(summary), sessionSchema);
+    const record = await largeRecordStore.read(getSessionKey(summary), recordSchema);
     return { ...summary, sets: record?.sets ?? [], reps: record?.reps ?? [] };
   }
 
@@ -38,7 +42,7 @@ class SessionService {
         const newSessions = differenceBy(monthSessions, summaries, 'id');
         if (newSessions.length === 0) continue;
         const entries = newSessions.map((session) => [getSessionKey(session), session]);
-        await largeRecordStore.writeMany(sessionSchema, entries);
+        await largeRecordStore.writeMany(recordSchema, entries);
         await writeMonthIndex(monthKey, [...summaries, ...newSessions.map(toSessionSummary)]);
         addedByMonth.push(newSessions);
       }
