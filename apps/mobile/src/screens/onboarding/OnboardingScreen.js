@@ -1,30 +1,50 @@
-import { CountryList } from '../../components/profile/CountryList';
-import { Button, Heading, QueryBoundary, Screen } from '../../components/ui';
-import { useProfile, useUpdateProfile } from '../../hooks/profile/useProfile';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { CameraStep } from '../../components/onboarding/CameraStep';
+import { CountryStep } from '../../components/onboarding/CountryStep';
+import { SafetyStep } from '../../components/onboarding/SafetyStep';
+import { WelcomeStep } from '../../components/onboarding/WelcomeStep';
+import { useAndroidBackButton } from '../../hooks/app/useAndroidBackButton';
 import { useUpdateSettings } from '../../hooks/profile/useSettings';
 
+const STEP_NAMES = ['welcome', 'camera', 'country', 'safety'];
+// The welcome asks nothing, so it is not counted.
+const QUESTION_COUNT = STEP_NAMES.length - 1;
+
 export function OnboardingScreen() {
-  const profileQuery = useProfile();
-  const updateProfile = useUpdateProfile();
+  const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
-  return (
-    <Screen
-      scrolls={false}
-      footer={
-        <Button label="Continue" onPress={() => updateSettings.mutate({ hasOnboarded: true })} />
-      }
-    >
-      <Heading level={1} variant="title">
-        Where do you train?
-      </Heading>
-      <QueryBoundary queries={[profileQuery]} errorMessage="Your profile couldn’t be read.">
-        {(profile) => (
-          <CountryList
-            value={profile.country}
-            onChange={(country) => updateProfile.mutate({ country })}
-          />
-        )}
-      </QueryBoundary>
-    </Screen>
-  );
+  const [stepIndex, setStepIndex] = useState(0);
+
+  const handleNext = () => setStepIndex(stepIndex + 1);
+  const handleBack = () => setStepIndex(stepIndex - 1);
+
+  function handleFinish() {
+    updateSettings.mutate(
+      { hasOnboarded: true },
+      { onSuccess: () => navigation.navigate('Assessment') },
+    );
+  }
+
+  useAndroidBackButton(stepIndex > 0 ? handleBack : null);
+
+  const step = { number: stepIndex, count: QUESTION_COUNT, onBack: handleBack };
+  switch (STEP_NAMES[stepIndex]) {
+    case 'welcome':
+      return <WelcomeStep onNext={handleNext} />;
+    case 'camera':
+      return <CameraStep step={step} onNext={handleNext} />;
+    case 'country':
+      return <CountryStep step={step} onNext={handleNext} />;
+    default:
+      return (
+        <SafetyStep
+          step={step}
+          isSaving={updateSettings.isPending}
+          hasSaveFailed={updateSettings.isError}
+          onNext={handleFinish}
+        />
+      );
+  }
 }

@@ -1,0 +1,36 @@
+import { Column, Row, Text } from '../ui';
+
+const LABEL_HEIGHT = 24;
+const MIN_BAR_HEIGHT = 6;
+
+/** Draws `bars`, each `{ value, label, color, isCurrent }`. `summary` says the same in words. */
+export function MiniBars({ bars, height, summary }) {
+  const maxValue = Math.max(1, ...bars.map(({ value }) => value));
+  const getBarHeight = (value) =>
+    Math.max((value / maxValue) * (height - LABEL_HEIGHT), MIN_BAR_HEIGHT);
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={summary}
+      minHeight={height}
+      alignItems="flex-end"
+      gap={6}
+    >
+      {bars.map(({ value, label, color, isCurrent }, index) => (
+        <Column key={index} flex={1} gap={6}>
+          <Column height={getBarHeight(value)} borderRadius="$sm" backgroundColor={color} />
+          <Text
+            variant="caption"
+            fontFamily="$semibold"
+            textAlign="center"
+            color={isCurrent ? '$text' : '$textMuted'}
+            maxFontSizeMultiplier={1.2}
+          >
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
