@@ -96,7 +96,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['**/*.native.test.js', 'apps/mobile/tests/**'],
+    files: ['**/*.native.test.js', 'apps/mobile/tests/**', 'tests/native/**'],
     languageOptions: { globals: globals.jest },
   },
 ]);

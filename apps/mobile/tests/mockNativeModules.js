@@ -1,0 +1,22 @@
+// jest-expo mocks the native side of Expo's modules. These are the other native modules of the app.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native-worklets', () => ({
+  ...require('react-native-worklets/src/mock'),
+  ...require('./fakeWorkletRuntime'),
+}));
+
+// The JavaScript of VisionCamera, its resizer and fast-tflite stays real. They reach native code
+// only through Nitro.
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: { createHybridObject: (name) => require('./fakePhone').hybridObjects[name] },
+  getHostComponent: (name) => name,
+}));
