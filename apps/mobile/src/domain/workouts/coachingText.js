@@ -6,13 +6,14 @@ export const REFUSAL_TEXTS = {
   tooSlow: 'A little faster',
 };
 
-/** What to change, for each framing issue of the rep counter and for a user who is not yet lying. */
+/** What to change, for each framing issue of the rep counter, a stalled camera and a user not yet lying. */
 export const HINT_TEXTS = {
   noPerson: 'I can’t see you. Move into view',
   tooClose: 'Too close. Move the phone back',
   tooDark: 'Too dark. Turn on a light',
   notSideOn: 'Turn side-on to the phone',
   kneesNotBent: 'Bend your knees',
+  noPicture: 'The camera has no picture. Check the phone',
   notLying: 'Lie on your back, knees bent',
 };
 

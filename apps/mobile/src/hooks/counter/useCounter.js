@@ -1,5 +1,5 @@
 import last from 'lodash/last';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { getInferenceIntervalMs } from '../../domain/counting/inferenceRate';
 import { isTappedRep } from '../../domain/sessions/session';
@@ -27,7 +27,6 @@ function getInitialSourceId({ reps }, { cameraId }) {
 export function useCounter(initialRun, settings) {
   const speakCue = useVoice(settings.isVoiceEnabled);
   const { view, dispatchEvent, hasDraftFailed } = useWorkoutRun(initialRun, speakCue);
-  const { handlePose, resetTracking, depth, hint } = usePoseCounting({ dispatchEvent, speakCue });
   const { selectSource, ...sourceChoice } = useCountingSource(
     getInitialSourceId(initialRun, settings),
   );
@@ -38,17 +37,21 @@ export function useCounter(initialRun, settings) {
   const isTapCounting = sourceChoice.source.videoSource === null;
   const resumesAtOnce = isTapCounting && view.phase === 'setup' && view.hasProgress;
 
-  const handleStatusChange = useCallback(
-    (status) => {
-      setCameraStatus(status);
-      if (!isCameraFailure(status)) return;
-      resetTracking();
-      if (dispatchEvent({ type: 'interrupt' }).status === 'paused') {
-        speakCue({ kind: 'announcement', text: 'The camera stopped. Your workout is paused' });
-      }
-    },
-    [dispatchEvent, resetTracking, speakCue],
-  );
+  const { handlePose, resetTracking, depth, hint } = usePoseCounting({
+    expectsPoses: !isTapCounting && view.phase === 'work',
+    dispatchEvent,
+    speakCue,
+  });
+
+  function handleStatusChange(status) {
+    setCameraStatus(status);
+    if (status === 'running') return;
+    resetTracking();
+    const isPaused = dispatchEvent({ type: 'interrupt' }).status === 'paused';
+    if (isPaused && view.phase !== 'paused') {
+      speakCue({ kind: 'announcement', text: 'The camera stopped. Your workout is paused' });
+    }
+  }
 
   function restartCamera() {
     resetTracking();

@@ -54,7 +54,8 @@ function Counter({ initialRun, settings, navigation }) {
     dispatchEvent({ type: isConfirmed ? 'end' : 'resume' });
   }
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  // A browser releases the wake lock of a hidden page. Each new tag requests it again.
+  useKeepAwake(`counter-${view.phase}`, { suppressDeactivateWarnings: true });
   useLeaveConfirmation({
     isEnabled: view.hasProgress && !isFinished,
     onLeaveAttempt: pauseWorkout,
