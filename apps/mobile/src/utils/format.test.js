@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatCount, formatDay, formatDuration } from './format';
+import { formatCount, formatDay, formatDuration, formatRoundedDuration } from './format';
 
 test.each([
   [0, '0 reps'],
@@ -16,6 +16,14 @@ test.each([
   [3605, '1:00:05'],
 ])('formatDuration formats %i s as "%s"', (seconds, expected) => {
   expect(formatDuration(seconds)).toBe(expected);
+});
+
+test.each([
+  [59, '59 s'],
+  [260, '4 min'],
+  [61_000, '17 h'],
+])('formatRoundedDuration formats %i s as "%s"', (seconds, expected) => {
+  expect(formatRoundedDuration(seconds)).toBe(expected);
 });
 
 test.each([

@@ -1,4 +1,6 @@
 import groupBy from 'lodash/groupBy';
+import sortedIndexBy from 'lodash/sortedIndexBy';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import sumBy from 'lodash/sumBy';
 
 import { selectTrainingSessions } from '../sessions/session';
@@ -29,6 +31,15 @@ export const listActiveDays = memoizeByReference((summaries) => {
     });
 });
 
-/** Returns the sessions or active days from `firstDay` to `lastDay` inclusive. */
-export const selectDayRange = (entries, { firstDay, lastDay }) =>
-  entries.filter(({ day }) => day >= firstDay && day <= lastDay);
+/** Returns the active days from `firstDay` to `lastDay` inclusive. */
+export function selectActiveDays(summaries, { firstDay, lastDay }) {
+  const activeDays = listActiveDays(summaries);
+  return activeDays.slice(
+    sortedIndexBy(activeDays, { day: firstDay }, 'day'),
+    sortedLastIndexBy(activeDays, { day: lastDay }, 'day'),
+  );
+}
+
+/** Returns the sessions from `firstDay` to `lastDay` inclusive. */
+export const selectDayRange = (summaries, { firstDay, lastDay }) =>
+  summaries.filter(({ day }) => day >= firstDay && day <= lastDay);

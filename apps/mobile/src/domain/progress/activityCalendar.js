@@ -2,7 +2,7 @@ import { getISODay } from 'date-fns/getISODay';
 import min from 'lodash/min';
 import range from 'lodash/range';
 
-import { listActiveDays, selectDayRange } from './activeDays';
+import { selectActiveDays } from './activeDays';
 import { getMonthKey, parseDay } from './calendarDay';
 import { getEarlierMonth, listPeriods } from './periods';
 
@@ -23,9 +23,7 @@ function listCalendarMonths(period, today) {
 export function buildCalendarMonths(summaries, period, today) {
   const months = listCalendarMonths(period, today);
   const monthRange = { firstDay: months[0].firstDay, lastDay: months.at(-1).lastDay };
-  const activeDays = new Set(
-    selectDayRange(listActiveDays(summaries), monthRange).map(({ day }) => day),
-  );
+  const activeDays = new Set(selectActiveDays(summaries, monthRange).map(({ day }) => day));
   return months.map((month) => {
     const firstColumn = getISODay(parseDay(month.firstDay)) - 1;
     const days = range(1, parseDay(month.lastDay).getDate() + 1).map((dayOfMonth) => {

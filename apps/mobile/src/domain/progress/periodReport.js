@@ -4,7 +4,7 @@ import min from 'lodash/min';
 import sumBy from 'lodash/sumBy';
 
 import { selectTrainingSessions } from '../sessions/session';
-import { listActiveDays, selectDayRange, sumReps } from './activeDays';
+import { selectActiveDays, selectDayRange, sumReps } from './activeDays';
 import { addDaysToDay, toDayNumber } from './calendarDay';
 import { memoizeByReference } from './memoizeByReference';
 import { getEarlierMonth, getPeriod, getPreviousPeriod, listPeriods } from './periods';
@@ -42,7 +42,7 @@ function getBucketUnit({ unit, firstDay, lastDay }) {
 export function buildPeriodReport(summaries, period) {
   const sessions = selectDayRange(summaries, period);
   const trainingSessions = selectTrainingSessions(sessions);
-  const activeDays = selectDayRange(listActiveDays(summaries), period);
+  const activeDays = selectActiveDays(summaries, period);
 
   const bucketUnit = getBucketUnit(period);
   const getBucketKey = (day) => day.slice(0, BUCKET_KEY_LENGTHS[bucketUnit]);
@@ -80,9 +80,8 @@ export function getRepChange(summaries, period, today) {
   const matchingDay = addDaysToDay(firstDay, toDayNumber(today) - toDayNumber(period.firstDay));
   const previousRange = { firstDay, lastDay: isPartial ? min([lastDay, matchingDay]) : lastDay };
 
-  const activeDays = listActiveDays(summaries);
-  const totalReps = sumReps(selectDayRange(activeDays, period));
-  const previousReps = sumReps(selectDayRange(activeDays, previousRange));
+  const totalReps = sumReps(selectActiveDays(summaries, period));
+  const previousReps = sumReps(selectActiveDays(summaries, previousRange));
   if (totalReps === 0 || previousReps === 0) return null;
   return { percent: Math.round((totalReps / previousReps - 1) * 100), isPartial };
 }

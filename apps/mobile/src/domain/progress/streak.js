@@ -1,4 +1,4 @@
-import { listActiveDays, selectDayRange } from './activeDays';
+import { selectActiveDays } from './activeDays';
 import { addDaysToDay } from './calendarDay';
 
 export const getLongestStreak = (activeDays) =>
@@ -10,5 +10,5 @@ export const getLongestStreak = (activeDays) =>
  */
 export function getCurrentStreak(summaries, today) {
   const range = { firstDay: addDaysToDay(today, -1), lastDay: addDaysToDay(today, 1) };
-  return getLongestStreak(selectDayRange(listActiveDays(summaries), range));
+  return getLongestStreak(selectActiveDays(summaries, range));
 }
