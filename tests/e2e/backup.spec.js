@@ -57,7 +57,7 @@ test('a truncated backup is refused with its cause', async ({ app }) => {
 });
 
 test('the CSV downloads with a name that stays text', async () => {
-  const { fileName, buffer } = await backup.exportFile('Export workouts as CSV');
+  const { fileName, buffer } = await backup.exportFile('Export CSV');
   expect(fileName).toBe('upcurl-workouts-2027-01-08.csv');
   expect(buffer.toString()).toContain(",'20-15-10,Custom workout,20,");
 });

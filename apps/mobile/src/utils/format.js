@@ -1,6 +1,8 @@
+import round from 'lodash/round';
+
 import { addDaysToDay, formatDayAs } from '../domain/progress/calendarDay';
 
-const MAX_MINUTES_SHOWN = 600;
+const MAX_MINUTES_SHOWN = 120;
 
 const numberFormat = new Intl.NumberFormat('en-US');
 
@@ -24,7 +26,9 @@ export function formatDuration(totalSeconds) {
 export function formatRoundedDuration(totalSeconds) {
   if (totalSeconds < 60) return `${totalSeconds} s`;
   const minutes = Math.round(totalSeconds / 60);
-  return minutes <= MAX_MINUTES_SHOWN ? `${minutes} min` : `${Math.round(minutes / 60)} h`;
+  return minutes <= MAX_MINUTES_SHOWN
+    ? `${minutes} min`
+    : `${formatNumber(round(minutes / 60, 1))} h`;
 }
 
 export function formatDay(day, today) {

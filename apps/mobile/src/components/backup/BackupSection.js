@@ -54,8 +54,8 @@ export function BackupSection() {
         />
         <ListRow
           icon={Sheet}
-          title="Export workouts as CSV"
-          subtitle="For a spreadsheet"
+          title="Export CSV"
+          subtitle="Workouts, for a spreadsheet"
           {...getRowProps(exportCsv)}
         />
       </Card>

@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { colors, spacing } from '../../config/theme';
 import { formatDayAs } from '../../domain/progress/calendarDay';
 import { getWorkoutName } from '../../domain/workouts/workout';
-import { formatCount, formatNumber, formatRoundedDuration } from '../../utils/format';
+import { formatCount, formatDuration, formatNumber } from '../../utils/format';
 import { Column, Logo, Row, Text } from '../ui';
 import { RepBurst } from './RepBurst';
 
 const ASPECT_RATIO = 4 / 5;
+const ART_WIDTH_RATIO = 0.6;
 const CARD_STYLE = {
   justifyContent: 'space-between',
+  gap: spacing.sm,
   padding: spacing.gutter,
   backgroundColor: colors.canvas,
 };
@@ -17,7 +19,7 @@ const CARD_STYLE = {
 /** The image that a user shares. `ref` is the view to capture. */
 export function ShareCard({ ref, session, width }) {
   const details = [
-    formatRoundedDuration(session.durationSec),
+    formatDuration(session.durationSec),
     session.verified ? 'Counted by camera' : 'Counted by hand',
   ];
   return (
@@ -34,7 +36,7 @@ export function ShareCard({ ref, session, width }) {
         <Logo />
         <Text variant="caption">{formatDayAs(session.day, 'd MMM yyyy')}</Text>
       </Row>
-      <RepBurst reps={session.reps} size={width * 0.58} />
+      <RepBurst reps={session.reps} size={width * ART_WIDTH_RATIO} />
       <Column>
         <Row alignItems="baseline" flexWrap="wrap" columnGap="$sm">
           <Text variant="display">{formatNumber(session.totalReps)}</Text>
