@@ -11,7 +11,7 @@ const SAVED_MESSAGES = {
   maxDuration: `Clip saved. A clip lasts up to ${MAX_CLIP_SECONDS} seconds.`,
   storageFull: 'Storage is full, so recording stopped. The clip so far is saved.',
 };
-const STORAGE_FULL_MESSAGE = 'Storage is full. You can save the clip after your workout.';
+const STORAGE_FULL_MESSAGE = 'Storage is full. Free some space to save clips.';
 const FAILURE_MESSAGE = 'That clip couldn’t be saved.';
 
 /** `startedAt` is the time at which the current recording began, or null when there is none. */

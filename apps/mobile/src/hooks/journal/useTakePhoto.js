@@ -5,6 +5,6 @@ import { useJournalService } from './useJournalService';
 export function useTakePhoto(sessionId) {
   const journalService = useJournalService();
   return useJournalMutation({
-    mutationFn: () => journalService.captureItem(sessionId, 'photo', takePhoto),
+    mutationFn: () => journalService.captureItem(sessionId, 'photo', () => takePhoto(sessionId)),
   });
 }

@@ -1,12 +1,16 @@
 import { Mutex } from 'async-mutex';
 import orderBy from 'lodash/orderBy';
 
-/** The journal's rules over a MediaStore. */
+import { deleteTemporaryFile } from './temporaryFile';
+
+/** The journal's rules over a MediaStore. A capture is a photo or clip that the store lacks so far. */
 export class JournalService {
   #mediaStore;
-  #writeMutex = new Mutex();
-  // Captures that the store does not hold yet. `file` is null while the camera is still working.
-  #pendingCaptures = new Set();
+  #storeMutex = new Mutex();
+  // The camera is still working on these.
+  #activeCaptures = new Set();
+  // The store refused these. Their temporary files are kept for a retry.
+  #unsavedCaptures = new Set();
 
   constructor(mediaStore) {
     this.#mediaStore = mediaStore;
@@ -14,7 +18,8 @@ export class JournalService {
 
   /** Returns every item, newest first. */
   async listItems() {
-    return orderBy(await this.#mediaStore.list(), 'createdAt', 'desc');
+    const items = await this.#storeMutex.runExclusive(() => this.#mediaStore.list());
+    return orderBy(items, 'createdAt', 'desc');
   }
 
   getUri(mediaId) {
@@ -26,56 +31,60 @@ export class JournalService {
    * no file, or when the session's media was deleted in the meantime.
    */
   async captureItem(sessionId, kind, captureFile) {
-    const capture = { sessionId, kind, file: null, hasSaveFailed: false };
-    this.#pendingCaptures.add(capture);
+    const capture = { sessionId, kind, file: null, isCancelled: false };
+    this.#activeCaptures.add(capture);
     try {
       capture.file = await captureFile();
     } finally {
-      if (!capture.file) this.#pendingCaptures.delete(capture);
+      this.#activeCaptures.delete(capture);
     }
-    return capture.file ? this.#saveCapture(capture) : null;
+    if (!capture.file) return null;
+    if (capture.isCancelled) {
+      deleteTemporaryFile(capture.file.uri);
+      return null;
+    }
+    return this.#storeMutex.runExclusive(() => this.#saveCapture(capture));
   }
 
-  /** Returns `{ sessionId, kind }` for each capture that the store refused. */
   listUnsavedCaptures() {
-    return this.#listFailedCaptures().map(({ sessionId, kind }) => ({ sessionId, kind }));
+    return [...this.#unsavedCaptures].map(({ sessionId, kind }) => ({ sessionId, kind }));
   }
 
-  async retryUnsavedCaptures() {
-    for (const capture of this.#listFailedCaptures()) await this.#saveCapture(capture);
+  retryUnsavedCaptures() {
+    return this.#storeMutex.runExclusive(async () => {
+      for (const capture of this.#unsavedCaptures) await this.#saveCapture(capture);
+    });
   }
 
   deleteItem(mediaId) {
-    return this.#writeMutex.runExclusive(() => this.#mediaStore.delete(mediaId));
+    return this.#storeMutex.runExclusive(() => this.#mediaStore.delete(mediaId));
   }
 
-  /** Also cancels the session's pending captures, such as a clip that is still being recorded. */
+  /** Also drops the session's captures, such as a clip that is still being recorded. */
   deleteSessionItems(sessionId) {
-    for (const capture of this.#pendingCaptures) {
-      if (capture.sessionId === sessionId) this.#pendingCaptures.delete(capture);
+    const selectForSession = (entries) =>
+      [...entries].filter((entry) => entry.sessionId === sessionId);
+
+    for (const capture of selectForSession(this.#activeCaptures)) capture.isCancelled = true;
+    return this.#storeMutex.runExclusive(async () => {
+      for (const capture of selectForSession(this.#unsavedCaptures)) {
+        this.#unsavedCaptures.delete(capture);
+        deleteTemporaryFile(capture.file.uri);
+      }
+      for (const { id } of selectForSession(await this.#mediaStore.list())) {
+        await this.#mediaStore.delete(id);
+      }
+    });
+  }
+
+  async #saveCapture(capture) {
+    try {
+      const item = await this.#mediaStore.save(capture.sessionId, capture.kind, capture.file);
+      this.#unsavedCaptures.delete(capture);
+      return item;
+    } catch (error) {
+      this.#unsavedCaptures.add(capture);
+      throw error;
     }
-    return this.#writeMutex.runExclusive(async () => {
-      for (const item of await this.#mediaStore.list()) {
-        if (item.sessionId === sessionId) await this.#mediaStore.delete(item.id);
-      }
-    });
-  }
-
-  #listFailedCaptures() {
-    return [...this.#pendingCaptures].filter(({ hasSaveFailed }) => hasSaveFailed);
-  }
-
-  #saveCapture(capture) {
-    return this.#writeMutex.runExclusive(async () => {
-      if (!this.#pendingCaptures.has(capture)) return null;
-      try {
-        const item = await this.#mediaStore.save(capture.sessionId, capture.kind, capture.file);
-        this.#pendingCaptures.delete(capture);
-        return item;
-      } catch (error) {
-        capture.hasSaveFailed = true;
-        throw error;
-      }
-    });
   }
 }

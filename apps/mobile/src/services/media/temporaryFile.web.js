@@ -1,0 +1,1 @@
+export const deleteTemporaryFile = (uri) => URL.revokeObjectURL(uri);
