@@ -9,7 +9,11 @@ const RUNTIME_STUBS = {
   'react/jsx-dev-runtime': 'jsx-runtime-stub',
   'react-native': 'react-native-stub',
 };
-const EMPTY_MODULES = ['react-native-worklets', 'react-native-reanimated'];
+const EMPTY_MODULES = [
+  'react-native/Libraries/Components/TextInput/TextInputState',
+  'react-native-worklets',
+  'react-native-reanimated',
+];
 
 /** Defines the extension's globals. Call it after the test file has imported the app's modules. */
 export function loadWidgetRuntime() {
