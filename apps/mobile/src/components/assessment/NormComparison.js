@@ -56,6 +56,7 @@ export function NormComparison({ maxReps, normGroup, onChange }) {
           <PillGroup
             label="Age"
             options={AGE_OPTIONS}
+            minPillWidth="30%"
             value={normGroup.ageGroup}
             onChange={(ageGroup) => onChange({ ...normGroup, ageGroup })}
           />

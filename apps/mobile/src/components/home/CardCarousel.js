@@ -1,4 +1,5 @@
 import { Children, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Animated, {
   Extrapolation,
   interpolate,
@@ -7,7 +8,6 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { Column, Touchable } from '../ui';
@@ -55,14 +55,14 @@ function Dot({ index, scrollIndex }) {
 
 /** Shows `children` as snapping cards that run to the edges of the screen. */
 export function CardCarousel({ children }) {
-  const frame = useSafeAreaFrame();
+  const { width: windowWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   // The fractional index of the card at the front.
   const scrollIndex = useSharedValue(0);
 
   const cards = Children.toArray(children);
-  const viewportWidth = Math.min(frame.width, sizes.content);
+  const viewportWidth = Math.min(windowWidth, sizes.content);
   const cardWidth = Math.round(viewportWidth * CARD_WIDTH_RATIO);
   const slideWidth = cardWidth + spacing.gutter;
 

@@ -1,16 +1,13 @@
-import clamp from 'lodash/clamp';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { Column, Heading, HeroCard, Text } from '../ui';
 
-// What Home needs besides a card's art to keep Start above the tab bar.
-const RESERVED_HEIGHT = 590;
-const MIN_ART_HEIGHT = 72;
-const MAX_ART_HEIGHT = 116;
+// Small enough to keep Start above the tab bar on a screen 568 points high.
+const ART_HEIGHT_RATIO = 0.13;
 
-/** A card of the carousel. `renderArt(height)` is left out on a screen too short for it. */
+/** A card of the carousel. `renderArt(height)` returns its picture. */
 export function HomeCard({ overline, title, message, glowColor, renderArt, action }) {
-  const artHeight = clamp(useSafeAreaFrame().height - RESERVED_HEIGHT, 0, MAX_ART_HEIGHT);
+  const artHeight = Math.round(useWindowDimensions().height * ART_HEIGHT_RATIO);
   return (
     <HeroCard
       role="group"
@@ -29,7 +26,7 @@ export function HomeCard({ overline, title, message, glowColor, renderArt, actio
         </Heading>
         <Text color="$textSecondary">{message}</Text>
       </Column>
-      {artHeight >= MIN_ART_HEIGHT && renderArt?.(artHeight)}
+      {renderArt(artHeight)}
       {action}
     </HeroCard>
   );

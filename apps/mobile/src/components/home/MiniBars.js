@@ -2,6 +2,8 @@ import { Column, Row, Text } from '../ui';
 
 const LABEL_HEIGHT = 24;
 const MIN_BAR_HEIGHT = 6;
+const MAX_BAR_WIDTH = 52;
+const GAP = 6;
 
 /** Draws `bars`, each `{ value, label, color, isCurrent }`. `summary` says the same in words. */
 export function MiniBars({ bars, height, summary }) {
@@ -15,11 +17,17 @@ export function MiniBars({ bars, height, summary }) {
       aria-label={summary}
       minHeight={height}
       alignItems="flex-end"
-      gap={6}
+      gap={GAP}
     >
       {bars.map(({ value, label, color, isCurrent }, index) => (
-        <Column key={index} flex={1} gap={6}>
-          <Column height={getBarHeight(value)} borderRadius="$sm" backgroundColor={color} />
+        <Column key={index} flex={1} alignItems="center" gap={GAP}>
+          <Column
+            width="100%"
+            maxWidth={MAX_BAR_WIDTH}
+            height={getBarHeight(value)}
+            borderRadius="$sm"
+            backgroundColor={color}
+          />
           <Text
             variant="caption"
             fontFamily="$semibold"

@@ -58,7 +58,7 @@ export function TodayCard({ plan, completedSession }) {
       <HomeCard
         overline={OVERLINE}
         title={`Week ${plan.week} is locked`}
-        message="Your plan goes on with Premium. The standard workouts stay free."
+        message="Continue with Premium. Basic workouts stay free."
         renderArt={(height) => (
           <WorkoutArt workout={workout} height={height} color="$fillSelected" />
         )}

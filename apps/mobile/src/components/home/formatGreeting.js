@@ -1,5 +1,8 @@
 import { DEFAULT_DISPLAY_NAME } from '../../domain/profile/profile';
 
+// A longer name takes a third line on a small phone, which pushes Start under the tab bar.
+const MAX_NAME_LENGTH = 16;
+
 function getPartOfDay(hour) {
   if (hour >= 5 && hour < 12) return 'morning';
   return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
@@ -7,5 +10,6 @@ function getPartOfDay(hour) {
 
 export function formatGreeting(hour, displayName = DEFAULT_DISPLAY_NAME) {
   const greeting = `Good ${getPartOfDay(hour)}`;
-  return displayName === DEFAULT_DISPLAY_NAME ? greeting : `${greeting}, ${displayName}`;
+  const showsName = displayName !== DEFAULT_DISPLAY_NAME && displayName.length <= MAX_NAME_LENGTH;
+  return showsName ? `${greeting}, ${displayName}` : greeting;
 }

@@ -1,6 +1,7 @@
 import { useProfile, useUpdateProfile } from '../../hooks/profile/useProfile';
+import { SaveErrorNotice } from '../app/SaveErrorNotice';
 import { CountryList } from '../profile/CountryList';
-import { Button, ErrorText, QueryBoundary } from '../ui';
+import { Button, QueryBoundary } from '../ui';
 import { StepLayout } from './StepLayout';
 
 export function CountryStep({ step, onNext }) {
@@ -14,9 +15,7 @@ export function CountryStep({ step, onNext }) {
       scrolls={false}
       footer={
         <>
-          {updateProfile.isError && (
-            <ErrorText>Your country couldn’t be saved. Choose it again.</ErrorText>
-          )}
+          <SaveErrorNotice mutation={updateProfile} />
           <Button label="Continue" onPress={onNext} />
         </>
       }

@@ -1,8 +1,10 @@
 import Hand from 'lucide-react-native/icons/hand';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
-import { Button, ErrorText, PointList } from '../ui';
+import { SaveErrorNotice } from '../app/SaveErrorNotice';
+import { Button, PointList } from '../ui';
 import { StepLayout } from './StepLayout';
 
 const POINTS = [
@@ -13,24 +15,23 @@ const POINTS = [
     text: 'Tired muscles are normal. Sharp pain or dizziness is not.',
   },
   {
-    icon: HeartPulse,
+    icon: Stethoscope,
     title: 'Ask a doctor first',
     text: 'If you’re pregnant, recovering from surgery, or have a back, neck or heart condition.',
   },
 ];
 
-export function SafetyStep({ step, isSaving, hasSaveFailed, onNext }) {
+export function SafetyStep({ step, saveMutation, onNext }) {
   return (
     <StepLayout
       step={step}
+      icon={HeartPulse}
       title="Ready to train safely?"
-      message="Three things to know before your first set."
+      message="Three things before your first set."
       footer={
         <>
-          {hasSaveFailed && (
-            <ErrorText>That couldn’t be saved. Free some storage and try again.</ErrorText>
-          )}
-          <Button label="I’m ready" isLoading={isSaving} onPress={onNext} />
+          <SaveErrorNotice mutation={saveMutation} />
+          <Button label="I’m ready" isLoading={saveMutation.isPending} onPress={onNext} />
         </>
       }
     >

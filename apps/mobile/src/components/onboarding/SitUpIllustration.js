@@ -1,6 +1,6 @@
-import { Circle, G, Path, Svg } from 'react-native-svg';
+import { Circle, G, Path, Svg, Text } from 'react-native-svg';
 
-import { colors } from '../../config/theme';
+import { colors, fontFamilies } from '../../config/theme';
 import { Column, HeroCard } from '../ui';
 
 const HIP = { cx: 158, cy: 186 };
@@ -38,7 +38,7 @@ const renderJoint = (joint) => <Circle key={joint.cx} r={4.5} fill={colors.flame
 /** A sit-up as the camera sees it. It fills the free height of its parent. */
 export function SitUpIllustration() {
   return (
-    <HeroCard aria-hidden flexGrow={1} minHeight={150} maxHeight={400}>
+    <HeroCard aria-hidden flexGrow={1} minHeight={150} maxHeight={340}>
       <Column position="absolute" top="$sm" right="$sm" bottom="$sm" left="$sm">
         <Svg width="100%" height="100%" viewBox="0 0 320 244">
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
@@ -57,6 +57,16 @@ export function SitUpIllustration() {
               {ARM_JOINTS.map(renderJoint)}
             </G>
           </G>
+          <Text
+            x={282}
+            y={82}
+            textAnchor="end"
+            fill={colors.text}
+            fontFamily={fontFamilies.bold}
+            fontSize={56}
+          >
+            12
+          </Text>
         </Svg>
       </Column>
     </HeroCard>

@@ -24,8 +24,7 @@ export function WelcomeStep({ onNext }) {
               {'You sit up.\nUpcurl counts.'}
             </Heading>
             <Text color="$textSecondary" textAlign="center">
-              Your camera counts every rep aloud, and your plan grows with you, from your first
-              sit-up to your hundredth.
+              Every rep is counted aloud from your camera, in a plan that grows with you.
             </Text>
           </Column>
         </Entrance>

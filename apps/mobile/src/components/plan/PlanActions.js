@@ -7,7 +7,8 @@ import { getWorkoutName, isMaxTest } from '../../domain/workouts/workout';
 import { useSkipPlannedSession } from '../../hooks/plan/usePlan';
 import { usePlanAccess } from '../../hooks/plan/usePlanAccess';
 import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
-import { Button, ErrorText, Row } from '../ui';
+import { SaveErrorNotice } from '../app/SaveErrorNotice';
+import { Button, Row } from '../ui';
 
 const FILL_STYLE = { flex: 1 };
 
@@ -34,7 +35,7 @@ export function PlanActions({ plan }) {
     return <Button label={`Unlock week ${plan.week}`} icon={Lock} onPress={openPaywall} />;
   return (
     <>
-      {skipSession.isError && <ErrorText>The skip couldn’t be saved. Try again.</ErrorText>}
+      <SaveErrorNotice mutation={skipSession} />
       <Row gap="$sm" alignItems="stretch">
         <Button
           label="Skip"

@@ -5,9 +5,9 @@ import Timer from 'lucide-react-native/icons/timer';
 import Zap from 'lucide-react-native/icons/zap';
 
 export const WORKOUT_TYPE_DETAILS = {
-  descending: { icon: ChartNoAxesColumnDecreasing, hint: 'Biggest set first, with rest between' },
-  emom: { icon: AlarmClock, hint: 'A set every minute, on the minute' },
-  tabata: { icon: Zap, hint: '20 seconds on, 10 seconds off' },
-  maxtest: { icon: Timer, hint: 'Go all out and race your best' },
+  descending: { icon: ChartNoAxesColumnDecreasing, hint: 'Each set gets shorter' },
+  emom: { icon: AlarmClock, hint: 'Every minute, on the minute' },
+  tabata: { icon: Zap, hint: 'Fast bursts, 10 s of rest' },
+  maxtest: { icon: Timer, hint: 'All out, against your best' },
   free: { icon: InfinityIcon, hint: 'Go as long as you like' },
 };

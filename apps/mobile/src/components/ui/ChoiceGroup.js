@@ -13,7 +13,6 @@ const CHOICE_SURFACE = {
   borderRadius: '$field',
 };
 const PILL_SURFACE = { alignItems: 'center', paddingHorizontal: '$md', borderRadius: '$round' };
-const PILL_STYLE = { flexGrow: 1 };
 
 function RadioOption({ isSelected, surface, ...touchableProps }) {
   const selectionSurface = {
@@ -54,14 +53,14 @@ export function ChoiceGroup({ label, options, value, onChange }) {
 }
 
 /** One of several `options` (`{ value, label }`), as a row of pills that wraps. */
-export function PillGroup({ label, options, value, onChange }) {
+export function PillGroup({ label, options, value, minPillWidth, onChange }) {
   return (
     <Row role="radiogroup" aria-label={label} flexWrap="wrap" gap="$sm">
       {options.map((option) => (
         <RadioOption
           key={option.value}
           isSelected={option.value === value}
-          style={PILL_STYLE}
+          style={{ flexGrow: 1, minWidth: minPillWidth }}
           surface={PILL_SURFACE}
           onPress={() => onChange(option.value)}
         >

@@ -14,7 +14,7 @@ describe('listStandardWorkouts', () => {
       '18-15-12-9 reps · 5 min',
       '6 × 12 reps in 60 s · 6 min',
       '8 × 5 reps in 20 s · 4 min',
-      'Max reps in 60 s · 1 min',
+      'Max reps in 60 s',
     ]);
   });
 

@@ -47,12 +47,13 @@ export function describeWorkout({ blocks }) {
   const estimatedSec = blocks.some(isOpenEnded) ? null : sumBy(blocks, estimateBlockSeconds);
   const setsText = formatSets(workBlocks);
   const lengthText = formatLength(estimatedSec);
+  const isSingleTimedSet = blocks.length === 1 && blocks[0].kind === 'time';
   return {
     setCount: workBlocks.length,
     totalTargetReps: sumBy(workBlocks, ({ targetReps = 0 }) => targetReps),
     estimatedSec,
     setsText,
     lengthText,
-    text: `${setsText} · ${lengthText}`,
+    text: isSingleTimedSet ? setsText : `${setsText} · ${lengthText}`,
   };
 }

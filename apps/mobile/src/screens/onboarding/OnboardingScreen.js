@@ -38,13 +38,6 @@ export function OnboardingScreen() {
     case 'country':
       return <CountryStep step={step} onNext={handleNext} />;
     default:
-      return (
-        <SafetyStep
-          step={step}
-          isSaving={updateSettings.isPending}
-          hasSaveFailed={updateSettings.isError}
-          onNext={handleFinish}
-        />
-      );
+      return <SafetyStep step={step} saveMutation={updateSettings} onNext={handleFinish} />;
   }
 }

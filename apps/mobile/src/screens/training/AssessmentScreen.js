@@ -1,7 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { MinuteDial } from '../../components/assessment/MinuteDial';
 import { Button, Column, Heading, PointList, Screen, Text } from '../../components/ui';
@@ -30,7 +30,7 @@ const INSTRUCTIONS = [
 ];
 
 export function AssessmentScreen({ navigation }) {
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const { data: plan } = usePlan();
   const startWorkout = useStartWorkout();
   return (
@@ -48,10 +48,10 @@ export function AssessmentScreen({ navigation }) {
         </>
       }
     >
-      <MinuteDial size={frame.height * DIAL_HEIGHT_RATIO} />
+      <MinuteDial size={windowHeight * DIAL_HEIGHT_RATIO} />
       <Column gap="$sm" marginVertical="$sm">
         <Heading variant="title" textAlign="center">
-          {plan ? 'Test yourself again' : 'Find your starting point'}
+          {plan ? 'Test yourself again' : 'Find your baseline'}
         </Heading>
         <Text color="$textSecondary" textAlign="center">
           Do as many sit-ups as you can in one minute.{' '}
