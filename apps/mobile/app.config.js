@@ -1,4 +1,5 @@
 const { version } = require('./package.json');
+const { listWidgetPlugins } = require('./plugins/widgetPlugins');
 const brand = require('./src/config/brand.json');
 
 const APPLICATION_ID = 'app.upcurl';
@@ -67,5 +68,6 @@ module.exports = {
     ],
     'expo-video',
     ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
+    ...listWidgetPlugins(APPLICATION_ID),
   ],
 };
