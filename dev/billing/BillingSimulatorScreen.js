@@ -12,6 +12,7 @@ import {
 import { queryKeys } from '@upcurl/mobile/src/config/queryKeys';
 import { usePremium } from '@upcurl/mobile/src/hooks/premium/usePremium';
 import upperFirst from 'lodash/upperFirst';
+import Store from 'lucide-react-native/icons/store';
 
 import { billingStateSchema, INITIAL_BILLING_STATE } from './billingState';
 import { localBilling } from './localBilling';
@@ -113,5 +114,6 @@ export const billingSimulatorRoute = {
   name: 'BillingSimulator',
   path: 'dev/billing',
   title: 'Store simulator',
+  icon: Store,
   component: BillingSimulatorScreen,
 };

@@ -6,9 +6,9 @@ import { Button, ErrorText, Screen } from '../ui';
 import { SaveErrorNotice } from './SaveErrorNotice';
 
 /** A Screen that submits a react-hook-form `form` to `saveMutation`, and closes once it is saved. */
-export function FormScreen({ form, saveMutation, saveLabel, ...screenProps }) {
+export function FormScreen({ form, saveMutation, saveLabel, returnRouteName, ...screenProps }) {
   const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
-  useEditorExit({ isDirty, isSaved: saveMutation.isSuccess });
+  useEditorExit({ isDirty, isSaved: saveMutation.isSuccess, returnRouteName });
 
   const footer = (
     <>

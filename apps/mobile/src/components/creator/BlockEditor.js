@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { colors, fontFamilies, sizes, spacing } from '../../config/theme';
@@ -37,13 +37,25 @@ function DragHandle() {
   );
 }
 
-export const BlockEditor = memo(function BlockEditor({ block, index, isLast, error, actions }) {
+export const BlockEditor = memo(function BlockEditor({
+  block,
+  index,
+  isLast,
+  error,
+  inputRef,
+  actions,
+}) {
   const { fontScale } = useWindowDimensions();
   const { key, kind, amountText } = block;
   const { name, unitSuffix } = BLOCK_KINDS[kind];
   const { field, unit, min, max } = BLOCK_AMOUNTS[kind];
   const errorMessage = error?.[field]?.message;
   const position = index + 1;
+
+  function handleMove(toIndex) {
+    actions.moveBlock(key, toIndex);
+    AccessibilityInfo.announceForAccessibility(`Moved to position ${toIndex + 1}`);
+  }
 
   return (
     <Card
@@ -58,6 +70,7 @@ export const BlockEditor = memo(function BlockEditor({ block, index, isLast, err
         <Row flexGrow={1}>
           <DragHandle />
           <TextBox
+            ref={inputRef}
             label={`Block ${position} ${unit}`}
             inputMode="numeric"
             returnKeyType="done"
@@ -78,13 +91,13 @@ export const BlockEditor = memo(function BlockEditor({ block, index, isLast, err
             label={`Move block ${position} up`}
             icon={ChevronUp}
             disabled={index === 0}
-            onPress={() => actions.moveBlock(key, index - 1)}
+            onPress={() => handleMove(index - 1)}
           />
           <IconButton
             label={`Move block ${position} down`}
             icon={ChevronDown}
             disabled={isLast}
-            onPress={() => actions.moveBlock(key, index + 1)}
+            onPress={() => handleMove(index + 1)}
           />
           <IconButton
             label={`Remove block ${position}`}

@@ -1,12 +1,6 @@
 import { colors } from '../../config/theme';
-import { formatCount, formatDuration } from '../../utils/format';
 import { Card, Row, Text } from '../ui';
-import { BLOCK_KINDS } from './blockKinds';
-
-export function formatBlock({ kind, targetReps, seconds }) {
-  if (kind === 'reps') return formatCount(targetReps, 'rep');
-  return `${formatDuration(seconds)} ${BLOCK_KINDS[kind].name.toLowerCase()}`;
-}
+import { BLOCK_KINDS, formatBlock } from './blockKinds';
 
 export function BlockList({ blocks }) {
   return (

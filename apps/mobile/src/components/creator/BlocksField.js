@@ -15,12 +15,13 @@ const ADD_BUTTON_STYLE = { flexGrow: 1 };
 
 /** The workout's blocks. `scrollRef` is the ScrollView that follows a drag past its edge. */
 export function BlocksField({ form, scrollRef, onBlockAdded }) {
-  const { blocks, error, actions } = useBlocksField(form);
+  const { blocks, blockErrors, listErrorMessage, actions, focusRef } = useBlocksField(form);
   const validBlocks = parseFormBlocks(blocks);
   const countText = `${blocks.length} of ${MAX_BLOCKS}`;
   const summary = validBlocks
     ? `${countText} · about ${describeWorkout({ blocks: validBlocks }).lengthText}`
     : countText;
+  const firstInvalidIndex = blocks.findIndex((_block, index) => blockErrors?.[index]);
   const isFull = blocks.length >= MAX_BLOCKS;
 
   function handleAdd(kind) {
@@ -33,7 +34,8 @@ export function BlocksField({ form, scrollRef, onBlockAdded }) {
       block={item}
       index={index}
       isLast={index === blocks.length - 1}
-      error={error?.[index]}
+      error={blockErrors?.[index]}
+      inputRef={index === firstInvalidIndex ? focusRef : undefined}
       actions={actions}
     />
   );
@@ -56,6 +58,7 @@ export function BlocksField({ form, scrollRef, onBlockAdded }) {
       ) : (
         <Sortable.Grid
           customHandle
+          hapticsEnabled
           data={blocks}
           renderItem={renderBlock}
           rowGap={spacing.sm}
@@ -66,7 +69,7 @@ export function BlocksField({ form, scrollRef, onBlockAdded }) {
           onDragEnd={({ key, toIndex }) => actions.moveBlock(key, toIndex)}
         />
       )}
-      {error?.message && <ErrorText>{error.message}</ErrorText>}
+      {listErrorMessage && <ErrorText>{listErrorMessage}</ErrorText>}
       {isFull && (
         <Text variant="caption">This workout is full. Remove a block to add another.</Text>
       )}

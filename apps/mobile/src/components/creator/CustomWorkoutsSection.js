@@ -7,9 +7,19 @@ import { describeWorkout } from '../../domain/workouts/describeWorkout';
 import { useCustomWorkouts } from '../../hooks/creator/useCustomWorkouts';
 import { useOpenCreator } from '../../hooks/creator/useOpenCreator';
 import { usePremium } from '../../hooks/premium/usePremium';
-import { Badge, Card, ListRow, LoadingState, QueryBoundary, Section } from '../ui';
+import { formatCount } from '../../utils/format';
+import { Badge, Card, IconTile, ListRow, LoadingState, QueryBoundary, Section } from '../ui';
+import { formatBlock } from './blockKinds';
 
-const LOADING_STATE = <LoadingState cardHeights={[66]} />;
+const PREVIEW_BLOCK_COUNT = 3;
+const LOADING_STATE = <LoadingState cardHeights={[70]} />;
+
+function formatSubtitle({ blocks }) {
+  const { setCount, lengthText } = describeWorkout({ blocks });
+  const preview = blocks.slice(0, PREVIEW_BLOCK_COUNT).map(formatBlock).join(', ');
+  const ellipsis = blocks.length > PREVIEW_BLOCK_COUNT ? '…' : '';
+  return `${formatCount(setCount, 'set')} · ${lengthText}\n${preview}${ellipsis}`;
+}
 
 export function CustomWorkoutsSection() {
   const navigation = useNavigation();
@@ -20,7 +30,7 @@ export function CustomWorkoutsSection() {
   const renderWorkouts = (workouts) => (
     <Card variant="list">
       <ListRow
-        icon={Plus}
+        leading={<IconTile icon={Plus} />}
         title="Create workout"
         trailing={canUse('creator') ? undefined : <Badge label="Premium" icon={Lock} />}
         onPress={() => openCreator()}
@@ -28,9 +38,9 @@ export function CustomWorkoutsSection() {
       {workouts.map((workout) => (
         <ListRow
           key={workout.id}
-          icon={ListOrdered}
+          leading={<IconTile icon={ListOrdered} />}
           title={workout.name}
-          subtitle={describeWorkout(workout).text}
+          subtitle={formatSubtitle(workout)}
           onPress={() => navigation.navigate('CustomWorkout', { workoutId: workout.id })}
         />
       ))}

@@ -43,6 +43,7 @@ export function WorkoutEditor({ title, workoutId, initialContent }) {
       saveLabel="Save workout"
       form={form}
       saveMutation={saveWorkout}
+      returnRouteName={workoutId ? undefined : 'WorkoutPicker'}
       scrolls={false}
     >
       <Animated.ScrollView

@@ -3,28 +3,27 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Video from 'lucide-react-native/icons/video';
 import sortBy from 'lodash/sortBy';
 
-import { colors } from '../../config/theme';
 import { PREMIUM_FEATURES } from '../../domain/premium/features';
-import { Column, ListRow } from '../ui';
+import { Column, IconTile, ListRow } from '../ui';
 
 export const BENEFITS = {
   planAfterFirstWeek: {
     icon: TrendingUp,
     headline: 'Keep your plan going',
     title: 'The full adaptive plan',
-    description: 'Every week after the first, with targets that follow your results.',
+    description: 'Grows with you after week 1',
   },
   creator: {
     icon: ListPlus,
-    headline: 'Build your own workouts',
+    headline: 'Train your own way',
     title: 'The workout creator',
-    description: 'Reps, timed sets and rests, in any order you like.',
+    description: 'Your own reps, timers and rests',
   },
   video: {
     icon: Video,
-    headline: 'Watch your form improve',
+    headline: 'See your form improve',
     title: 'The video journal',
-    description: 'Record clips as you train. They stay on your phone.',
+    description: 'Clips that stay on your phone',
   },
 };
 
@@ -34,13 +33,15 @@ export function BenefitList({ leadingFeature }) {
   return (
     <Column>
       {features.map((feature) => {
-        const { icon: Icon, title, description } = BENEFITS[feature];
-        const leading = (
-          <Column padding="$md" borderRadius="$field" backgroundColor="$fill">
-            <Icon size={20} color={colors.flame} />
-          </Column>
+        const { icon, title, description } = BENEFITS[feature];
+        return (
+          <ListRow
+            key={feature}
+            leading={<IconTile icon={icon} />}
+            title={title}
+            subtitle={description}
+          />
         );
-        return <ListRow key={feature} leading={leading} title={title} subtitle={description} />;
       })}
     </Column>
   );

@@ -8,11 +8,11 @@ import { LEVEL_NAMES } from '../../domain/profile/profile';
 import { useChangeLevel } from '../../hooks/profile/useChangeLevel';
 import { useUpdateProfile } from '../../hooks/profile/useProfile';
 import { SaveErrorNotice } from '../app/SaveErrorNotice';
-import { Card, ChoiceGroup, Sheet, Text, Touchable } from '../ui';
+import { LevelQuestion } from '../assessment/LevelQuestion';
+import { Card, Sheet, Text, Touchable } from '../ui';
 import { CountryList } from './CountryList';
 
 const TILE_STYLE = { flexGrow: 1, flexBasis: '40%' };
-const LEVEL_OPTIONS = Object.entries(LEVEL_NAMES).map(([value, label]) => ({ value, label }));
 
 /** A tile that opens a sheet. `children(saveChoice)` renders the choices, which go to `saveMutation`. */
 function ChoiceTile({ label, valueText, icon: Icon, scrolls, saveMutation, children }) {
@@ -77,11 +77,11 @@ export function LevelTile({ level }) {
     >
       {(saveChoice) => (
         <>
-          <Text color="$textSecondary">
+          <LevelQuestion value={level} onChange={saveChoice} />
+          <Text variant="caption">
             A new level changes your plan’s sets and rest, and starts its targets again from your
             last test.
           </Text>
-          <ChoiceGroup label="Level" options={LEVEL_OPTIONS} value={level} onChange={saveChoice} />
         </>
       )}
     </ChoiceTile>

@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 
@@ -18,5 +19,6 @@ export const sortByMonthlyPrice = (products) => sortBy(products, getMonthlyPrice
 /** The saving against the highest monthly price in `products`, rounded down so as not to overstate it. */
 export function getSavingPercent(product, products) {
   const highestMonthlyPrice = Math.max(...products.map(getMonthlyPrice));
-  return Math.floor(100 * (1 - getMonthlyPrice(product) / highestMonthlyPrice));
+  // The inner rounding removes floating-point error, which would turn 20 into 19.
+  return Math.floor(round(100 * (1 - getMonthlyPrice(product) / highestMonthlyPrice), 6));
 }

@@ -22,7 +22,7 @@ const PROFILE_URL_PATTERNS = {
   instagram: /^instagram\.com\/(?!(?:p|reels?|stories|explore|accounts|share)\/)([^/?#]+)/i,
   tiktok: /^tiktok\.com\/@([^/?#]+)/i,
   youtube: /^youtube\.com\/@([^/?#]+)/i,
-  x: /^(?:x|twitter)\.com\/(?!(?:i|home|intent|search|explore)\b)([^/?#]+)/i,
+  x: /^(?:x|twitter)\.com\/(?!(?:i|home|intent|search|explore)(?:[/?#]|$))([^/?#]+)/i,
   strava: /^strava\.com\/(?:athletes|pros)\/([^/?#]+)/i,
 };
 
@@ -36,7 +36,7 @@ export function getSocialProfileUrl({ platform, handle }) {
 
 /** Returns undefined when `text` is a URL but not that of a profile on `platform`. */
 function extractHandle(platform, text) {
-  const visibleText = text.replace(INVISIBLE_CHARACTERS, '').trim();
+  const visibleText = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim();
   const handle = visibleText.includes('/')
     ? visibleText.replace(SCHEME_AND_SUBDOMAIN, '').match(PROFILE_URL_PATTERNS[platform])?.[1]
     : visibleText;

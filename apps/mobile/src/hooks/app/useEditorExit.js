@@ -11,8 +11,11 @@ const DISCARD_PROMPT = {
   isDestructive: true,
 };
 
-/** Closes an editing screen once it `isSaved`, and asks before the user leaves unsaved edits. */
-export function useEditorExit({ isDirty, isSaved }) {
+/**
+ * Asks before the user leaves unsaved edits. Once the screen `isSaved`, it returns to the route
+ * `returnRouteName`, or to the previous one.
+ */
+export function useEditorExit({ isDirty, isSaved, returnRouteName }) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
 
@@ -22,6 +25,8 @@ export function useEditorExit({ isDirty, isSaved }) {
 
   useEffect(() => {
     // A double tap saves twice, and only the first save finds this screen on top.
-    if (isSaved && navigation.isFocused()) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (!isSaved || !navigation.isFocused()) return;
+    if (returnRouteName) navigation.popTo(returnRouteName);
+    else navigation.goBack();
+  }, [isSaved, navigation, returnRouteName]);
 }

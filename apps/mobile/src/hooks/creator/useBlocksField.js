@@ -5,12 +5,13 @@ import { appendFormBlock, moveFormBlock } from '../../domain/workouts/workoutFor
 
 /**
  * The form's `blocks` as one field, edited by block key. `useFieldArray` binds rows by index, which
- * the sortable list delivers one render late.
+ * the sortable list delivers one render late. A failed submit focuses the input that has `focusRef`.
  */
 export function useBlocksField({ control, getValues, getFieldState, trigger }) {
   const {
-    field: { value: blocks, onChange },
+    field: { value: blocks, onChange, ref: focusRef },
     fieldState: { error },
+    formState: { isSubmitted },
   } = useController({ control, name: 'blocks' });
 
   const actions = useMemo(() => {
@@ -34,5 +35,8 @@ export function useBlocksField({ control, getValues, getFieldState, trigger }) {
     };
   }, [onChange, getValues, getFieldState, trigger]);
 
-  return { blocks, error, actions };
+  // A list that is still being built is incomplete, not invalid.
+  const listErrorMessage = isSubmitted ? error?.message : undefined;
+
+  return { blocks, blockErrors: error, listErrorMessage, actions, focusRef };
 }
