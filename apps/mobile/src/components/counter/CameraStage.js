@@ -43,21 +43,20 @@ export function CameraStage({ camera, videoSource, sessionId, onOpenPaywall, chi
           onStatusChange={camera.handleStatusChange}
         />
         {camera.status === 'starting' && <StartingIndicator />}
-        {camera.status === 'running' && (
-          <Column
-            position="absolute"
-            bottom="$sm"
-            left="$sm"
-            borderRadius="$round"
-            backgroundColor="$cameraPanel"
-          >
-            <RecordClipButton
-              cameraRef={cameraRef}
-              sessionId={sessionId}
-              onOpenPaywall={onOpenPaywall}
-            />
-          </Column>
-        )}
+        <Column
+          position="absolute"
+          bottom="$sm"
+          left="$sm"
+          borderRadius="$round"
+          backgroundColor="$cameraPanel"
+        >
+          <RecordClipButton
+            cameraRef={cameraRef}
+            sessionId={sessionId}
+            disabled={camera.status !== 'running'}
+            onOpenPaywall={onOpenPaywall}
+          />
+        </Column>
         {children}
       </Column>
       {!camera.hasFailed && <DepthGauge depth={camera.depth} />}

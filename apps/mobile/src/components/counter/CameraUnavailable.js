@@ -1,8 +1,9 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useCameraPermission } from '../../hooks/camera/useCameraPermission';
-import { Button, Column, EmptyState, ScreenBody, Text } from '../ui';
+import { formatCount } from '../../utils/format';
+import { Button, Column, ContentColumn, EmptyState, Text } from '../ui';
 
 const FAILURES = {
   denied: {
@@ -20,40 +21,54 @@ const FAILURES = {
       'The part of Upcurl that follows your movement didn’t load. Try again, or count by tapping.',
   },
 };
-const BROWSER_INSTRUCTIONS =
-  'Open the site settings beside your browser’s address bar and allow the camera.';
+const BROWSER_INSTRUCTIONS = 'Open the site settings beside the address bar and allow the camera.';
+const SCROLL_CONTENT_STYLE = { flexGrow: 1, justifyContent: 'center' };
 
-/** Covers the preview with the reason for a failed camera `status` and the ways to carry on. */
-export function CameraUnavailable({ status, fallbackSources, onSelectSource, onRetry }) {
+/**
+ * Covers the preview with the reason for a camera fault and the ways to carry on. It is an overlay,
+ * because the camera under it stays mounted to recover by itself.
+ */
+export function CameraUnavailable({ counter, isLandscape, onEnd }) {
   const { openSettings } = useCameraPermission();
-  const { title, message } = FAILURES[status];
-  const isDenied = status === 'denied';
+
+  const { view, camera, fallbackSources, switchSource } = counter;
+  const { title, message } = FAILURES[camera.status];
+  const isDenied = camera.status === 'denied';
+  const renderButton = (label, variant, onPress) => (
+    <Button key={label} label={label} variant={variant} isCompact={isLandscape} onPress={onPress} />
+  );
+
   return (
     <Column style={StyleSheet.absoluteFill} backgroundColor="$canvas">
-      <ScreenBody bottomPadding={0}>
-        <EmptyState
-          icon={CameraOff}
-          title={title}
-          message={isDenied && !openSettings ? `${message} ${BROWSER_INSTRUCTIONS}` : message}
+      <ScrollView contentContainerStyle={SCROLL_CONTENT_STYLE}>
+        <ContentColumn
+          flexDirection={isLandscape ? 'row' : 'column'}
+          columnGap="$lg"
+          paddingHorizontal="$sm"
         >
-          {isDenied && openSettings ? (
-            <Button label="Open settings" onPress={() => openSettings()} />
-          ) : (
-            <Button label="Try again" onPress={onRetry} />
-          )}
-          {fallbackSources.map(({ value, label }) => (
-            <Button
-              key={value}
-              label={label}
-              variant="secondary"
-              onPress={() => onSelectSource(value)}
+          <Column flex={isLandscape ? 3 : undefined}>
+            <EmptyState
+              icon={CameraOff}
+              title={title}
+              message={isDenied && !openSettings ? `${message} ${BROWSER_INSTRUCTIONS}` : message}
             />
-          ))}
-          <Text variant="caption" textAlign="center">
-            Tapped workouts are marked unverified.
-          </Text>
-        </EmptyState>
-      </ScreenBody>
+          </Column>
+          <Column flex={isLandscape ? 2 : undefined} justifyContent="center" gap="$sm">
+            {view.hasProgress && (
+              <Text variant="caption" color="$text" textAlign="center">
+                Paused at {formatCount(view.totalReps, 'rep')}. Nothing is lost.
+              </Text>
+            )}
+            {isDenied && openSettings
+              ? renderButton('Open settings', 'primary', () => openSettings())
+              : renderButton('Try again', 'primary', camera.restartCamera)}
+            {fallbackSources.map(({ value, label }) =>
+              renderButton(label, 'secondary', () => switchSource(value)),
+            )}
+            {view.hasProgress && renderButton('End workout', 'plain', onEnd)}
+          </Column>
+        </ContentColumn>
+      </ScrollView>
     </Column>
   );
 }

@@ -40,7 +40,7 @@ export function CoachingBanner({ view, hint, layout }) {
         backgroundColor="$cameraPanel"
       >
         <Text textAlign="center" maxFontSizeMultiplier={1.2} {...textProps}>
-          {message.text}
+          {message.text.replace('. ', '.\n')}
         </Text>
       </Column>
     </Column>

@@ -1,6 +1,6 @@
+import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 
 import { REST_EXTENSION_SEC } from '../../domain/workouts/workoutEngine';
 import { Button, IconButton, Row } from '../ui';
@@ -10,7 +10,8 @@ const WIDE_STYLE = { flexGrow: 1, flexShrink: 1 };
 const WideButton = (props) => <Button variant="secondary" style={WIDE_STYLE} {...props} />;
 const RoundButton = (props) => <IconButton variant="secondary" size="$control" {...props} />;
 
-export function CounterControls({ view, canCount, isTapCounting, dispatchEvent, onStart, onEnd }) {
+export function CounterControls({ counter, onEnd }) {
+  const { view, isTapCounting, dispatchEvent, startCountdown } = counter;
   const { phase, setCount, hasProgress } = view;
   const canEndSet = phase === 'work' && setCount > 1;
   const canPause = phase === 'countdown' || phase === 'work' || phase === 'rest';
@@ -19,16 +20,16 @@ export function CounterControls({ view, canCount, isTapCounting, dispatchEvent, 
   const createHandler = (type) => () => dispatchEvent({ type });
 
   return (
-    <Row minHeight={canCount ? '$control' : 0} gap="$sm">
-      {canCount && phase === 'setup' && (
+    <Row minHeight="$control" gap="$sm">
+      {phase === 'setup' && (
         <WideButton
           label={isTapCounting ? 'Start counting' : 'Start anyway'}
           icon={Play}
           variant={isTapCounting ? 'primary' : 'secondary'}
-          onPress={onStart}
+          onPress={startCountdown}
         />
       )}
-      {canCount && phase === 'paused' && (
+      {phase === 'paused' && (
         <WideButton
           label="Resume"
           icon={Play}
@@ -49,7 +50,7 @@ export function CounterControls({ view, canCount, isTapCounting, dispatchEvent, 
         </>
       )}
       {hasProgress && phase !== 'finished' && (
-        <EdgeButton label="End" aria-label="End workout" icon={Square} onPress={onEnd} />
+        <EdgeButton label="End" aria-label="End workout" icon={Flag} onPress={onEnd} />
       )}
     </Row>
   );

@@ -1,3 +1,4 @@
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { colors } from '../../config/theme';
@@ -23,6 +24,9 @@ export function DepthGauge({ depth }) {
       borderRadius="$round"
       backgroundColor="$fillSelected"
     >
+      <Column position="absolute" top="$sm" alignSelf="center">
+        <ArrowUpToLine size={16} color={colors.success} />
+      </Column>
       <Animated.View style={[LEVEL_STYLE, levelStyle]} />
     </Column>
   );

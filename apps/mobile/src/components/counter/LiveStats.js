@@ -21,10 +21,10 @@ function getTimeStat({ phase, timerSec, elapsedSec }) {
 
 function getGoalStat({ phase, workBlock }, race) {
   if (race) {
-    const { lead, bestReps } = race;
+    const { lead } = race;
     const text = lead < 0 ? `−${-lead}` : `+${lead}`;
     return {
-      label: `Best ${bestReps}`,
+      label: 'Vs best',
       text,
       color: lead < 0 ? '$warning' : '$success',
       weight: 1,

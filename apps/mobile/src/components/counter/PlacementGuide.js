@@ -1,6 +1,7 @@
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { colors, fontFamilies } from '../../config/theme';
+import { formatCount } from '../../utils/format';
 import { Column, Heading, Text } from '../ui';
 
 const DRAWING_HEIGHT_SHARE = 0.7;
@@ -41,7 +42,7 @@ function PlacementDrawing({ height }) {
   );
 }
 
-export function PlacementGuide({ layout }) {
+export function PlacementGuide({ view, layout }) {
   const drawingHeight = Math.min(layout.readoutHeight * DRAWING_HEIGHT_SHARE, MAX_DRAWING_HEIGHT);
   return (
     <Column gap="$xs" paddingBottom="$xs">
@@ -49,10 +50,12 @@ export function PlacementGuide({ layout }) {
         <PlacementDrawing height={drawingHeight} />
       </Column>
       <Heading textAlign="center" maxFontSizeMultiplier={1.2}>
-        Stand your phone on the floor
+        {view.hasProgress
+          ? `${formatCount(view.totalReps, 'rep')} so far`
+          : 'Stand your phone on the floor'}
       </Heading>
       <Text color="$textSecondary" textAlign="center" maxFontSizeMultiplier={1.2}>
-        Lie side-on to it, two metres away. The countdown starts by itself.
+        Lie side-on to the phone, two metres away. The countdown starts by itself.
       </Text>
     </Column>
   );

@@ -1,14 +1,15 @@
 import { formatDuration } from '../../utils/format';
 import { Column, Heading } from '../ui';
-import { Digits } from './Digits';
+import { DIGIT_HEIGHT_RATIO, Digits } from './Digits';
 
-const CAPTION_HEIGHT = 24;
+const CAPTION_SIZE_SHARE = 0.58;
 
-function describeSet({ setNumber, setCount, totalReps }) {
+function describeSet({ setNumber, setCount, totalReps }, race) {
+  if (race) return `Your best is ${race.bestReps}`;
   return setCount > 1 ? `Set ${setNumber} of ${setCount} · ${totalReps} total` : 'Reps';
 }
 
-function getReadout(view, isNewBest) {
+function getReadout(view, race) {
   const { phase, remainingSec, setReps } = view;
   const count = { name: 'Rep count', text: String(setReps) };
   switch (phase) {
@@ -31,24 +32,33 @@ function getReadout(view, isNewBest) {
     case 'finished':
       return { ...count, caption: 'Done', text: String(view.totalReps), color: '$text' };
     default:
-      if (isNewBest) return { ...count, caption: 'New best!', color: '$warning' };
-      return { ...count, caption: describeSet(view), color: '$text' };
+      if (race?.isNewBest) return { ...count, caption: 'New best!', color: '$warning' };
+      return { ...count, caption: describeSet(view, race), color: '$text' };
   }
 }
 
 /** The one figure that has to be read from the mat. */
-export function Readout({ view, isNewBest, layout }) {
-  const { name, caption, text, color } = getReadout(view, isNewBest);
+export function Readout({ view, race, layout }) {
+  const { name, caption, text, color } = getReadout(view, race);
+  const captionSize = Math.round(layout.tileFontSize * CAPTION_SIZE_SHARE);
+  const captionHeight = Math.round(captionSize * 1.4);
   return (
     <Column flexGrow={1} height={layout.readoutHeight} justifyContent="center">
-      <Heading color={color} textAlign="center" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Heading
+        color={color}
+        textAlign="center"
+        fontSize={captionSize}
+        lineHeight={captionHeight}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
         {caption}
       </Heading>
       <Column role="group" aria-label={name}>
         <Digits
           text={text}
           color={color}
-          maxFontSize={(layout.readoutHeight - CAPTION_HEIGHT) / 1.1}
+          maxFontSize={(layout.readoutHeight - captionHeight) / DIGIT_HEIGHT_RATIO}
           maxWidth={layout.panelWidth}
         />
       </Column>

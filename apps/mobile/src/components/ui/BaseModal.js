@@ -1,7 +1,7 @@
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, motion, spacing } from '../../config/theme';
 
@@ -9,7 +9,8 @@ const MODAL_STYLE = { margin: 0 };
 
 /** What Dialog and Sheet share. `onHidden` runs once the modal has left the screen. */
 export function BaseModal({ label, justifyContent, onClose, onHidden, children, ...modalProps }) {
-  const frame = useSafeAreaFrame();
+  // Not useSafeAreaFrame, which does not follow a browser window when it is resized or rotated.
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // react-native-animatable replaces a duration of 0 with its default of 1000 ms.
   const durationMs = useReducedMotion() ? 1 : motion.modalMs;

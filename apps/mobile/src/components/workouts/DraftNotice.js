@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { createSession } from '../../domain/sessions/createSession';
 import { getWorkoutName } from '../../domain/workouts/workout';
-import { getTotalReps, hasProgress } from '../../domain/workouts/workoutRun';
+import { getTotalReps, hasResult } from '../../domain/workouts/workoutRun';
 import { useToday } from '../../hooks/app/useToday';
 import { useSession } from '../../hooks/sessions/useSessions';
 import { useDiscardWorkout } from '../../hooks/workouts/useDiscardWorkout';
@@ -68,7 +68,7 @@ export function DraftNotice() {
       errorMessage="Your unsaved workout couldn’t be read."
       loading={null}
     >
-      {(draft) => hasProgress(draft) && <DraftCard draft={draft} saving={saving} />}
+      {(draft) => hasResult(draft) && <DraftCard draft={draft} saving={saving} />}
     </QueryBoundary>
   );
 }

@@ -44,8 +44,10 @@ export const workoutRunSchema = sessionSchema
 /** Returns 'setup', 'countdown', 'work', 'rest', 'paused' or 'finished'. */
 export const getPhase = (run) => (run.status === 'running' ? run.interval.kind : run.status);
 
-/** Whether `run` holds anything to save. Accepts null. */
-export const hasProgress = (run) => run != null && (run.elapsedMs > 0 || run.reps.length > 0);
+export const hasProgress = (run) => run.elapsedMs > 0 || run.reps.length > 0;
+
+/** Whether `run` is worth keeping as a draft. A finished test with no reps is a result. Accepts null. */
+export const hasResult = (run) => run != null && (run.reps.length > 0 || run.status === 'finished');
 
 export const getCurrentBlock = (run) => run.workout.blocks[run.interval.blockIndex];
 

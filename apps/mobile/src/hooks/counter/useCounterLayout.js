@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../config/theme';
 
@@ -11,7 +12,7 @@ const TILE_CHROME_HEIGHT = 34;
 
 /** Sizes the Counter's figures as large as the screen allows. All values are in points. */
 export function useCounterLayout() {
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = frame.width - insets.left - insets.right - 2 * spacing.md;
   const height = frame.height - insets.top - insets.bottom - HEADER_HEIGHT - 4 * spacing.sm;

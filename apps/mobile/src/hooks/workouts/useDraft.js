@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 
 import { queryKeys } from '../../config/queryKeys';
-import { hasProgress } from '../../domain/workouts/workoutRun';
+import { hasResult } from '../../domain/workouts/workoutRun';
 import { draftService } from '../../services/workouts/draftService';
 import { logger } from '../../utils/logger';
 
@@ -24,7 +24,7 @@ export function useDraftWriter() {
   const writeDraft = useCallback(
     async (run) => {
       queryClient.setQueryData(queryKeys.draft, run);
-      if (!hasProgress(run)) return;
+      if (!hasResult(run)) return;
       try {
         await draftService.writeDraft(run);
         setHasWriteFailed(false);

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { queryKeys } from '../../config/queryKeys';
 import { useConfirm } from '../../contexts/ConfirmContext';
-import { hasProgress } from '../../domain/workouts/workoutRun';
+import { hasResult } from '../../domain/workouts/workoutRun';
 
 const LEAVE_PROMPT = {
   title: 'Leave without saving?',
@@ -21,7 +21,7 @@ export function useLeaveConfirmation({ isEnabled = true, onLeaveAttempt } = {}) 
   usePreventRemove(isEnabled, async ({ data }) => {
     onLeaveAttempt?.();
     // Read from the cache, because a save navigates before the screen has rendered again.
-    const isUnsaved = hasProgress(queryClient.getQueryData(queryKeys.draft));
+    const isUnsaved = hasResult(queryClient.getQueryData(queryKeys.draft));
     if (!isUnsaved || (await requestConfirmation(LEAVE_PROMPT))) navigation.dispatch(data.action);
   });
 }

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { useToast } from '../../contexts/ToastContext';
 import { createRun } from '../../domain/workouts/workoutEngine';
-import { hasProgress } from '../../domain/workouts/workoutRun';
+import { hasResult } from '../../domain/workouts/workoutRun';
 import { useDiscardWorkout } from './useDiscardWorkout';
 import { draftQuery } from './useDraft';
 
@@ -28,7 +28,7 @@ export function useStartWorkout() {
       showToast('An unsaved workout can’t be read. Set it aside on Home first.');
       return;
     }
-    if (hasProgress(draft) && !(await discardWorkout(draft, REPLACE_PROMPT))) return;
+    if (hasResult(draft) && !(await discardWorkout(draft, REPLACE_PROMPT))) return;
     const run = createRun({ id: randomUUID(), startedAt: Date.now(), workout });
     queryClient.setQueryData(draftQuery.queryKey, run);
     navigation.navigate('Counter');

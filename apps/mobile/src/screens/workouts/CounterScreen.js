@@ -22,7 +22,6 @@ import { useCounterLayout } from '../../hooks/counter/useCounterLayout';
 import { useSettings } from '../../hooks/profile/useSettings';
 import { useInitialDraft } from '../../hooks/workouts/useDraft';
 import { useLeaveConfirmation } from '../../hooks/workouts/useLeaveConfirmation';
-import { formatCount } from '../../utils/format';
 
 const END_EARLY_PROMPT = {
   title: 'End this workout early?',
@@ -48,10 +47,14 @@ function Counter({ initialRun, settings, navigation }) {
   }
 
   async function handleEnd() {
-    const isEndingEarly = !endRun(dispatchEvent({ type: 'tick' })).completed;
+    const run = dispatchEvent({ type: 'tick' });
+    const isEndingEarly = !endRun(run).completed;
     if (isEndingEarly) pauseWorkout();
-    const isConfirmed = !isEndingEarly || (await requestConfirmation(END_EARLY_PROMPT));
-    dispatchEvent({ type: isConfirmed ? 'end' : 'resume' });
+    if (!isEndingEarly || (await requestConfirmation(END_EARLY_PROMPT))) {
+      dispatchEvent({ type: 'end' });
+    } else if (run.status !== 'paused') {
+      dispatchEvent({ type: 'resume' });
+    }
   }
 
   // A browser releases the wake lock of a hidden page. Each new tag requests it again.
@@ -74,10 +77,10 @@ function Counter({ initialRun, settings, navigation }) {
   );
   const panel =
     view.phase === 'setup' && !isTapCounting ? (
-      <PlacementGuide layout={layout} />
+      <PlacementGuide view={view} layout={layout} />
     ) : (
       <>
-        <Readout view={view} isNewBest={race?.isNewBest} layout={layout} />
+        <Readout view={view} race={race} layout={layout} />
         <LiveStats view={view} race={race} layout={layout} />
       </>
     );
@@ -88,9 +91,6 @@ function Counter({ initialRun, settings, navigation }) {
       <CounterLayout layout={layout} header={header} panel={!camera.hasFailed && panel}>
         {counter.hasDraftFailed && (
           <Notice isError message="Storage is full. Keep Upcurl open until you’ve saved." />
-        )}
-        {camera.hasFailed && view.hasProgress && (
-          <Notice message={`Paused at ${formatCount(view.totalReps, 'rep')}. Nothing is lost.`} />
         )}
         {isTapCounting ? (
           <Column flex={1}>
@@ -110,22 +110,14 @@ function Counter({ initialRun, settings, navigation }) {
             {banner}
             {camera.hasFailed && (
               <CameraUnavailable
-                status={camera.status}
-                fallbackSources={counter.fallbackSources}
-                onSelectSource={counter.switchSource}
-                onRetry={camera.restartCamera}
+                counter={counter}
+                isLandscape={layout.isLandscape}
+                onEnd={handleEnd}
               />
             )}
           </CameraStage>
         )}
-        <CounterControls
-          view={view}
-          canCount={!camera.hasFailed}
-          isTapCounting={isTapCounting}
-          dispatchEvent={dispatchEvent}
-          onStart={counter.startCountdown}
-          onEnd={handleEnd}
-        />
+        {!camera.hasFailed && <CounterControls counter={counter} onEnd={handleEnd} />}
       </CounterLayout>
       <SourceSheet
         isVisible={isSourceSheetVisible}

@@ -10,7 +10,7 @@ import { Button, Entrance, Notice, Screen } from '../../components/ui';
 import { NoWorkoutState } from '../../components/workouts/NoWorkoutState';
 import { listNewBests } from '../../domain/progress/personalBests';
 import { createSession } from '../../domain/sessions/createSession';
-import { hasProgress } from '../../domain/workouts/workoutRun';
+import { hasResult } from '../../domain/workouts/workoutRun';
 import { useSessionSummaries } from '../../hooks/sessions/useSessions';
 import { useDiscardWorkout } from '../../hooks/workouts/useDiscardWorkout';
 import { useInitialDraft } from '../../hooks/workouts/useDraft';
@@ -62,6 +62,6 @@ function DraftSummary({ draft, navigation }) {
 
 export function SummaryScreen({ navigation }) {
   const draft = useInitialDraft();
-  if (!hasProgress(draft)) return <NoWorkoutState />;
+  if (!hasResult(draft)) return <NoWorkoutState />;
   return <DraftSummary draft={draft} navigation={navigation} />;
 }
