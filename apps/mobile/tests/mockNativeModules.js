@@ -20,3 +20,11 @@ jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: (name) => require('./fakePhone').hybridObjects[name] },
   getHostComponent: (name) => name,
 }));
+
+jest.mock('expo-widgets', () => ({ createWidget: () => ({ updateTimeline: jest.fn() }) }));
+
+// These two extend native classes on import, which jest-expo does not provide.
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(async () => {}) }));
+jest.mock('expo-video', () => ({ VideoView: 'VideoView' }));
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
