@@ -31,7 +31,6 @@ module.exports = {
     permissions: ['android.permission.CAMERA'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -56,6 +55,7 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    require.resolve('./plugins/withLegacyPhotoPermission'),
     'expo-localization',
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     [
