@@ -104,6 +104,18 @@ test('a journal of 5,000 items renders only the tiles near the screen', async ({
   expect(await journal.photoTiles.count()).toBeLessThan(100);
 });
 
+test('the viewer stays on its item when the window is resized', async ({ app, page }) => {
+  await app.open({ path: '/journal/photo-1', records: buildMediaRecords(2) });
+  const pageHeading = app.getHeading('This photo can’t be opened');
+  await expect(pageHeading).toBeInViewport();
+
+  await page.setViewportSize({ width: 1200, height: 600 });
+
+  await expect.poll(async () => (await pageHeading.boundingBox())?.x).toBeGreaterThan(400);
+  await expect(pageHeading).toBeInViewport();
+  await expect(app.getText('2 of 2')).toBeVisible();
+});
+
 test('the viewer pages from any item, and moves to the neighbour of a deleted one', async ({
   app,
 }) => {

@@ -14,6 +14,8 @@ function PageList({ ref, items, activeIndex, pageSize, onIndexChange }) {
   const { width, height } = pageSize;
 
   function handleScroll({ nativeEvent }) {
+    // A resize scrolls the list before `pageSize` has changed.
+    if (Math.abs(nativeEvent.layoutMeasurement.width - width) > 1) return;
     const index = clamp(Math.round(nativeEvent.contentOffset.x / width), 0, items.length - 1);
     if (index !== activeIndex) onIndexChange(index);
   }

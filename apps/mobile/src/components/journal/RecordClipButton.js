@@ -42,7 +42,7 @@ function StopClipButton({ startedAt, onPress }) {
 }
 
 /** The Counter's recording control. It calls `onOpenPaywall` just before it opens the paywall. */
-export function RecordClipButton({ cameraRef, sessionId, disabled = false, onOpenPaywall }) {
+export function RecordClipButton({ cameraRef, sessionId, onOpenPaywall }) {
   const isJournalAvailable = useIsJournalAvailable();
   const { isLoading: isPremiumLoading, canUse, openPaywall } = usePremium();
   const { startedAt, isPending, startClip, stopClip } = useRecordClip(cameraRef, sessionId);
@@ -66,7 +66,7 @@ export function RecordClipButton({ cameraRef, sessionId, disabled = false, onOpe
       icon={Video}
       variant="secondary"
       size="$control"
-      disabled={disabled || isPending || isPremiumLoading}
+      disabled={isPending || isPremiumLoading}
       onPress={handleRecord}
     />
   );

@@ -7,7 +7,7 @@ import { colors, radii, spacing } from '../../config/theme';
 import { Caption, Flame, Streak, TextLine, WeekBars } from './AndroidWidgetParts';
 
 const MIN_MEDIUM_WIDTH = 270;
-const MIN_CONTENT_HEIGHT = 110;
+const MIN_CONTENT_HEIGHT = 120;
 
 const FILL_STYLE = { width: 'match_parent', height: 'match_parent' };
 const LAYOUT_STYLE = { ...FILL_STYLE, justifyContent: 'space-between' };
