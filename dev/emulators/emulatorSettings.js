@@ -1,5 +1,7 @@
 import firebaseConfig from '../../firebase.json';
-import { PROJECT_ID } from './project.mjs';
+
+// The `demo-` prefix keeps the Firebase tools from contacting a real project.
+export const PROJECT_ID = 'demo-upcurl';
 
 const { auth, firestore, functions } = firebaseConfig.emulators;
 

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import * as queries from '../src/shared/queries.js';
 
@@ -99,11 +99,18 @@ describe('firestore.indexes.json', () => {
   });
 });
 
-describe('queries outside shared/queries.js', () => {
-  it.each([['functions/src', join('lib', 'firestore.js')]])(
-    'in %s, only %s builds a filter or an order',
-    (directory, builderPath) => {
-      expect(findSources(directory, /\bwhere\(|\.orderBy\(|\borderBy,/)).toEqual([builderPath]);
-    },
-  );
+describe('the source', () => {
+  const sourceDirectories = ['functions/src', 'apps/mobile/src/services/community'];
+  const findFileNames = (pattern) =>
+    sourceDirectories
+      .flatMap((directory) => findSources(directory, pattern))
+      .map((path) => basename(path));
+
+  it('declares query specs in shared/queries.js only', () => {
+    expect(findFileNames(/\bfilters:/)).toEqual(['queries.js']);
+  });
+
+  it('filters and orders only in the two modules that convert specs', () => {
+    expect(findFileNames(/\b(where|orderBy)\(/)).toEqual(['firestore.js', 'buildQuery.js']);
+  });
 });

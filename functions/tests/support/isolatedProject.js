@@ -12,6 +12,9 @@ if (!FIRESTORE_EMULATOR_HOST) {
   throw new Error('FIRESTORE_EMULATOR_HOST is unset. Run this under `firebase emulators:exec`.');
 }
 
+// Keeps Google's client libraries from probing for a cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
 export const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }));
 
 export async function clearFirestore() {

@@ -1,7 +1,13 @@
 import { expect } from '@playwright/test';
 
-import { TEST_PASSWORD } from '../../../dev/seed/testLogins.mjs';
+import { TEST_PASSWORD } from '../../../dev/seed/testLogins';
+import firebaseConfig from '../../../firebase.json';
 import { AppPage } from './AppPage';
+
+const { auth, firestore, functions } = firebaseConfig.emulators;
+
+export const isFirebaseUrl = (url) =>
+  [auth, firestore, functions].some(({ port }) => port === Number(url.port));
 
 export class CommunityPage extends AppPage {
   constructor(page) {
@@ -50,6 +56,23 @@ export class CommunityPage extends AppPage {
     await this.getButton('Back').click();
   }
 
+  /** Cuts off the server but not the app's own files, so that the page can still reload. */
+  blockFirebase() {
+    return this.page.route(isFirebaseUrl, (route) => route.abort());
+  }
+
+  unblockFirebase() {
+    return this.page.unroute(isFirebaseUrl);
+  }
+
+  /** Saves the workout that Home offers as unsaved. */
+  async saveDraft() {
+    await this.openTab('Home');
+    await this.getButton('Save').click();
+    await expect(this.getButton('Save')).toBeHidden();
+    await this.openTab('Community');
+  }
+
   chooseOption(name) {
     return this.page.getByRole('radio', { name, exact: true }).click();
   }
@@ -57,6 +80,7 @@ export class CommunityPage extends AppPage {
   async chooseFilter(filterName, optionName) {
     await this.page.getByRole('button', { name: `${filterName}:` }).click();
     await this.chooseOption(optionName);
+    await expect(this.dialog).toHaveCount(0);
   }
 
   sendMessage(text) {

@@ -1,11 +1,15 @@
 import { format } from 'date-fns/format';
+import { getCalendars } from 'expo-localization';
 
 import { toDay } from '../../domain/progress/calendarDay';
 import { formatDay } from '../../utils/format';
 
-/** "14:05" for today, otherwise "Yesterday, 14:05" or "Mon 4 Jan, 14:05". */
-export function formatTimestamp(timeMs, today) {
-  const day = toDay(timeMs);
-  const time = format(timeMs, 'HH:mm');
-  return day === today ? time : `${formatDay(day, today)}, ${time}`;
-}
+const TIME_PATTERN = getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm';
+
+/** "Today, 14:05" or "Mon 4 Jan, 2:05 PM", following the phone's clock setting. */
+export const formatTimestamp = (timeMs, today) =>
+  `${formatDay(toDay(timeMs), today)}, ${format(timeMs, TIME_PATTERN)}`;
+
+/** Omits the day when it is today. */
+export const formatShortTimestamp = (timeMs, today) =>
+  toDay(timeMs) === today ? format(timeMs, TIME_PATTERN) : formatTimestamp(timeMs, today);

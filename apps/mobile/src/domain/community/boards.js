@@ -9,7 +9,7 @@ export const BOARD_PAGE_SIZE = 25;
 export const MAX_EXACT_RANK = 10_000;
 
 export const METRIC_NAMES = { maxReps: 'Max in 60 s', totalReps: 'Total reps' };
-export const PERIOD_NAMES = { week: 'Week', month: 'Month', all: 'All time' };
+export const PERIOD_NAMES = { week: 'This week', month: 'This month', all: 'All time' };
 
 /** Filters come from a URL, so a missing or invalid one falls back to its default. */
 export const boardFiltersSchema = z.object({

@@ -6,7 +6,7 @@ import { loadBackend } from '../../services/community/backend';
 import { useUserId } from './useAccount';
 import { useIsOffline } from './useConnection';
 
-export const SYNC_RETRY_DELAY_MS = 5000;
+export const SYNC_RETRY_DELAY_MS = 4000;
 
 /** Calls `run(backend)` until it succeeds, and again when `inputs` or the connection change. */
 export function useSyncTask({ name, inputs, run, ...queryOptions }) {
@@ -15,8 +15,11 @@ export function useSyncTask({ name, inputs, run, ...queryOptions }) {
   const isOffline = useIsOffline();
   useQuery({
     queryKey: queryKeys.community.syncTask(userId, name, { inputs, isOffline }),
-    queryFn: async () => {
-      await run(await loadBackend(firebase));
+    queryFn: async ({ signal }) => {
+      const backend = await loadBackend(firebase);
+      await run(backend);
+      // The server has just answered, so the listeners need not wait for their next attempt.
+      if (isOffline && !signal.aborted) await backend.reconnect();
       return null;
     },
     retry: true,

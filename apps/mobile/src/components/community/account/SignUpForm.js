@@ -1,11 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { PASSWORD_MIN_LENGTH, signUpSchema } from '../../../domain/community/credentials';
 import { DEFAULT_DISPLAY_NAME } from '../../../domain/profile/profile';
 import { useSignUp } from '../../../hooks/community/useAuth';
 import { useMutationForm } from '../../../hooks/community/useMutationForm';
 import { useProfile } from '../../../hooks/profile/useProfile';
-import { Button, FormTextField } from '../../ui';
+import { Button, Column, FormTextField, Row, Text } from '../../ui';
 import { MutationError } from '../MutationError';
 import { EmailField, PasswordField } from './CredentialFields';
+
+function TermsNotice() {
+  const navigation = useNavigation();
+  const linkProps = { variant: 'plain', isCompact: true };
+  return (
+    <Column marginTop="auto">
+      <Text variant="caption" textAlign="center">
+        By creating an account you accept the terms of use.
+      </Text>
+      <Row flexWrap="wrap" justifyContent="center">
+        <Button {...linkProps} label="Terms" onPress={() => navigation.navigate('Terms')} />
+        <Button {...linkProps} label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+      </Row>
+    </Column>
+  );
+}
 
 export function SignUpForm({ email, onChangeMode }) {
   const localName = useProfile().data?.displayName ?? '';
@@ -46,6 +64,7 @@ export function SignUpForm({ email, onChangeMode }) {
         isCompact
         onPress={() => onChangeMode('signIn', getValues('email'))}
       />
+      <TermsNotice />
     </>
   );
 }

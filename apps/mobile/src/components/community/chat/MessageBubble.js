@@ -3,7 +3,7 @@ import { memo } from 'react';
 
 import { colors, spacing } from '../../../config/theme';
 import { Row, Text, Touchable } from '../../ui';
-import { formatTimestamp } from '../formatTimestamp';
+import { formatShortTimestamp } from '../formatTimestamp';
 
 const BUBBLE_STYLE = { maxWidth: '85%', marginVertical: spacing.xs };
 const BUBBLE_SURFACE = {
@@ -29,7 +29,7 @@ export const MessageBubble = memo(function MessageBubble({
 }) {
   const isCheer = message.kind === 'cheer';
   const text = isCheer ? `Way to go, ${recipientName}!` : message.text;
-  const sentAt = formatTimestamp(message.createdAt, today);
+  const sentAt = formatShortTimestamp(message.createdAt, today);
   const textColor = isOwn ? colors.textInverse : colors.text;
 
   return (

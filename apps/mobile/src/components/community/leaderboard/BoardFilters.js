@@ -12,98 +12,105 @@ import { ChoiceGroup, Column, PillGroup, Row, Sheet, Text, Touchable } from '../
 
 const toOptions = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
-const ALL_COUNTRIES = 'All countries';
+const ALL_COUNTRIES = 'Worldwide';
 const ALL_LEVELS = 'All levels';
 const METRIC_OPTIONS = toOptions(METRIC_NAMES);
 const PERIOD_OPTIONS = toOptions(PERIOD_NAMES);
 const LEVEL_OPTIONS = [{ value: null, label: ALL_LEVELS }, ...toOptions(LEVEL_NAMES)];
 
-const MENU_STYLE = { flexShrink: 1 };
 const MENU_SURFACE = { flexDirection: 'row', alignItems: 'center', gap: '$xs' };
 
-function MenuButton({ name, value, onPress }) {
+/** A button that opens a sheet. `children` is a function of the sheet's change handler. */
+function FilterMenu({ name, valueLabel, scrolls, onChange, children }) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleChange(value) {
+    setIsOpen(false);
+    onChange(value);
+  }
+
   return (
-    <Touchable
-      label={`${name}: ${value}`}
-      style={MENU_STYLE}
-      surface={MENU_SURFACE}
-      onPress={onPress}
-    >
-      <Text variant="caption" fontFamily="$semibold" color="$text" flexShrink={1} numberOfLines={1}>
-        {value}
-      </Text>
-      <ChevronDown size={16} color={colors.textSecondary} />
-    </Touchable>
+    <Column flexShrink={1}>
+      <Touchable
+        label={`${name}: ${valueLabel}`}
+        surface={MENU_SURFACE}
+        onPress={() => setIsOpen(true)}
+      >
+        <Text
+          variant="caption"
+          fontFamily="$semibold"
+          color="$text"
+          flexShrink={1}
+          numberOfLines={1}
+        >
+          {valueLabel}
+        </Text>
+        <ChevronDown size={16} color={colors.textSecondary} />
+      </Touchable>
+      <Sheet title={name} scrolls={scrolls} isVisible={isOpen} onClose={() => setIsOpen(false)}>
+        {children(handleChange)}
+      </Sheet>
+    </Column>
+  );
+}
+
+function CountryOptions({ value, onChange }) {
+  const options = [
+    { value: null, label: ALL_COUNTRIES },
+    { value: useProfile().data?.country, label: 'My country' },
+  ];
+  return (
+    <>
+      <PillGroup label="Region" options={options} value={value} onChange={onChange} />
+      <CountryList value={value} onChange={onChange} />
+    </>
   );
 }
 
 export function BoardFilters() {
   const { filters, setFilter } = useBoardFilters();
-  const ownCountry = useProfile().data?.country;
-  const [openSheet, setOpenSheet] = useState(null);
   const { metric, period, country, level } = filters;
-  const countryOptions = [
-    { value: null, label: ALL_COUNTRIES },
-    { value: ownCountry, label: 'My country' },
-  ];
-
-  const closeSheet = () => setOpenSheet(null);
-
-  const changeFilter = (name) => (value) => {
-    closeSheet();
-    setFilter(name, value);
-  };
-
   return (
-    <Column>
-      <Column gap="$sm">
-        <PillGroup
-          label="Metric"
-          options={METRIC_OPTIONS}
-          value={metric}
-          onChange={changeFilter('metric')}
-        />
-        <PillGroup
-          label="Period"
-          options={PERIOD_OPTIONS}
-          value={period}
-          onChange={changeFilter('period')}
-        />
-      </Column>
-      <Row justifyContent="space-between" gap="$lg">
-        <MenuButton
+    <Column gap="$xs">
+      <PillGroup
+        label="Metric"
+        options={METRIC_OPTIONS}
+        value={metric}
+        onChange={(value) => setFilter('metric', value)}
+      />
+      <Row flexWrap="wrap" justifyContent="space-between" columnGap="$sm">
+        <FilterMenu
+          name="Period"
+          valueLabel={PERIOD_NAMES[period]}
+          onChange={(value) => setFilter('period', value)}
+        >
+          {(onChange) => (
+            <ChoiceGroup
+              label="Period"
+              options={PERIOD_OPTIONS}
+              value={period}
+              onChange={onChange}
+            />
+          )}
+        </FilterMenu>
+        <FilterMenu
           name="Country"
-          value={country ? getCountryName(country) : ALL_COUNTRIES}
-          onPress={() => setOpenSheet('country')}
-        />
-        <MenuButton
+          valueLabel={country ? getCountryName(country) : ALL_COUNTRIES}
+          scrolls={false}
+          onChange={(value) => setFilter('country', value)}
+        >
+          {(onChange) => <CountryOptions value={country} onChange={onChange} />}
+        </FilterMenu>
+        <FilterMenu
           name="Level"
-          value={LEVEL_NAMES[level] ?? ALL_LEVELS}
-          onPress={() => setOpenSheet('level')}
-        />
+          valueLabel={LEVEL_NAMES[level] ?? ALL_LEVELS}
+          onChange={(value) => setFilter('level', value)}
+        >
+          {(onChange) => (
+            <ChoiceGroup label="Level" options={LEVEL_OPTIONS} value={level} onChange={onChange} />
+          )}
+        </FilterMenu>
       </Row>
-      <Sheet
-        title="Country"
-        scrolls={false}
-        isVisible={openSheet === 'country'}
-        onClose={closeSheet}
-      >
-        <PillGroup
-          label="Region"
-          options={countryOptions}
-          value={country}
-          onChange={changeFilter('country')}
-        />
-        <CountryList value={country} onChange={changeFilter('country')} />
-      </Sheet>
-      <Sheet title="Level" isVisible={openSheet === 'level'} onClose={closeSheet}>
-        <ChoiceGroup
-          label="Level"
-          options={LEVEL_OPTIONS}
-          value={level}
-          onChange={changeFilter('level')}
-        />
-      </Sheet>
     </Column>
   );
 }

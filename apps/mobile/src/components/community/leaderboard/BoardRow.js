@@ -51,7 +51,10 @@ export function EntrySummary({ name, rank, displayName, country, level, value })
           {name}
         </Text>
         <Text variant="caption" numberOfLines={1}>
-          {getCountryFlag(country)} {LEVEL_NAMES[level]}
+          <Text variant="caption" color="$text">
+            {getCountryFlag(country)}
+          </Text>{' '}
+          {LEVEL_NAMES[level]}
         </Text>
       </Column>
       <Text variant="heading" fontFamily="$bold">
@@ -70,7 +73,7 @@ export const BoardRow = memo(function BoardRow({ isOwn, groupId, ...entry }) {
       paddingVertical="$sm"
       paddingLeft="$md"
       paddingRight={groupId ? '$xs' : '$lg'}
-      borderRadius="$card"
+      borderRadius="$button"
       backgroundColor={isOwn ? '$fillSelected' : '$fillSubtle'}
     >
       <EntrySummary {...entry} name={entry.displayName} />

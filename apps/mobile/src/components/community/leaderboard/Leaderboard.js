@@ -1,12 +1,13 @@
 import { getPeriodEnd } from '@upcurl/functions/shared/periods';
-import { format } from 'date-fns/format';
 import Trophy from 'lucide-react-native/icons/trophy';
 
+import { useToday } from '../../../hooks/app/useToday';
 import { useUserId } from '../../../hooks/community/useAccount';
 import { useBoardFilters } from '../../../hooks/community/useBoardFilters';
 import { useCurrentMinute } from '../../../hooks/community/useCurrentMinute';
 import { useGroupLeaderboard, useWorldLeaderboard } from '../../../hooks/community/useLeaderboard';
 import { Column, EmptyState, Text } from '../../ui';
+import { formatTimestamp } from '../formatTimestamp';
 import { LiveList } from '../LiveList';
 import { BoardFilters } from './BoardFilters';
 import { BoardRow } from './BoardRow';
@@ -14,10 +15,11 @@ import { OwnRankCard } from './OwnRankCard';
 
 /** Periods end at midnight UTC, which is shown in the phone's time zone. */
 function ResetTime({ period }) {
+  const today = useToday();
   const endMs = getPeriodEnd(period, useCurrentMinute());
   return (
     <Text variant="label" marginBottom="$sm">
-      {period === 'all' ? 'Never resets' : `Resets ${format(endMs, 'EEE d MMM, HH:mm')}`}
+      {period === 'all' ? 'Never resets' : `Resets ${formatTimestamp(endMs, today)}`}
     </Text>
   );
 }
@@ -38,7 +40,7 @@ function Leaderboard({ query, rows, ownRow, groupId, filters }) {
           <EmptyState
             icon={Trophy}
             title="No results yet"
-            message="The first place is still free."
+            message="First place is there for the taking."
           />
         }
         ListHeaderComponent={

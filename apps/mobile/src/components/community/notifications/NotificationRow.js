@@ -7,7 +7,7 @@ import { getMemberName } from '../../../domain/community/members';
 import { formatCount } from '../../../utils/format';
 import { Card, Column, ListRow } from '../../ui';
 import { CheerButton } from '../CheerButton';
-import { formatTimestamp } from '../formatTimestamp';
+import { formatShortTimestamp } from '../formatTimestamp';
 
 const KINDS = {
   newMax: { Icon: Trophy, verbPhrase: 'set a new max of' },
@@ -20,7 +20,11 @@ export function NotificationRow({ notification, group, today, onPress }) {
   const { Icon, verbPhrase } = KINDS[kind];
   const actorName = getMemberName(group, actorId);
   const title = `${actorName} ${verbPhrase} ${formatCount(value, 'rep')}`;
-  const details = [METRIC_NAMES[metric], PERIOD_NAMES[period], formatTimestamp(createdAt, today)];
+  const details = [
+    METRIC_NAMES[metric],
+    PERIOD_NAMES[period],
+    formatShortTimestamp(createdAt, today),
+  ];
 
   return (
     <Card

@@ -2,16 +2,17 @@ import { parseArgs } from 'node:util';
 
 import spawn from 'cross-spawn';
 
-import { startEmulators } from './emulators/startEmulators.mjs';
-import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins.mjs';
+import { startEmulators } from './emulators/startEmulators';
+import { seedCommunity } from './seed/seedCommunity';
+import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins';
 
 const { values: options } = parseArgs({
   options: { lan: { type: 'boolean' }, port: { type: 'string', default: '8081' } },
 });
 
 const shutdown = new AbortController();
-for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signalName, () => shutdown.abort());
+for (const eventName of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
+  process.on(eventName, () => shutdown.abort());
 }
 
 /** Resolves with whether the community is available. */
@@ -19,7 +20,6 @@ async function startCommunity() {
   console.log('Starting the Firebase emulators…');
   try {
     await startEmulators({ isLan: options.lan, signal: shutdown.signal });
-    const { seedCommunity } = await import('./seed/seedCommunity.mjs');
     await seedCommunity();
   } catch (error) {
     if (!shutdown.signal.aborted) {
@@ -35,7 +35,7 @@ async function startCommunity() {
 function startExpo(hasCommunity) {
   const hostFlag = options.lan ? '--lan' : '--localhost';
   const expo = spawn('expo', ['start', '--web', hostFlag, '--port', options.port], {
-    cwd: import.meta.dirname,
+    cwd: 'dev',
     stdio: 'inherit',
     env: {
       // Otherwise the CLI asks Expo's servers about versions, and fails without a network.
@@ -51,9 +51,6 @@ function startExpo(hasCommunity) {
   });
 }
 
-// Keeps Google's client libraries from probing for a cloud metadata server.
-process.env.METADATA_SERVER_DETECTION = 'none';
-process.on('exit', () => shutdown.abort());
-
-const hasCommunity = await startCommunity();
-if (!shutdown.signal.aborted) startExpo(hasCommunity);
+startCommunity().then((hasCommunity) => {
+  if (!shutdown.signal.aborted) startExpo(hasCommunity);
+});

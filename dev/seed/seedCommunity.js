@@ -7,8 +7,8 @@ import {
   seedEntries,
   seedGroup,
   seedMessages,
-} from './emulatorData.mjs';
-import { TEST_LOGINS } from './testLogins.mjs';
+} from './emulatorData';
+import { TEST_LOGINS } from './testLogins';
 
 // Name, country, level and best 60-second test.
 const ATHLETES = [

@@ -3,7 +3,7 @@ import { createInterface } from 'node:readline';
 
 import spawn from 'cross-spawn';
 
-import { PROJECT_ID } from './project.mjs';
+import { PROJECT_ID } from './emulatorSettings';
 
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
 const LAN_CONFIG_PATH = 'firebase.lan.json';
@@ -48,6 +48,7 @@ export async function startEmulators({ isLan, signal }) {
   const flags = ['--only', EMULATOR_NAMES.join(), '--project', PROJECT_ID, '--config', configPath];
   // Detached from the terminal's Ctrl-C, because a second SIGINT makes the CLI skip its cleanup.
   const child = spawn('firebase', ['emulators:start', ...flags], {
+    env: { ...process.env, METADATA_SERVER_DETECTION: 'none' },
     detached: process.platform !== 'win32',
   });
   signal.addEventListener('abort', () => child.kill('SIGINT'));

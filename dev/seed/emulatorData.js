@@ -1,6 +1,5 @@
 /** Writes members, groups and results straight to the local emulators. */
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 
 import { withFunctionTriggersDisabled } from '@firebase/rules-unit-testing';
 import { getMessagesPath } from '@upcurl/functions/shared/collections';
@@ -11,14 +10,16 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
-import { PROJECT_ID } from '../emulators/project.mjs';
-import { TEST_PASSWORD } from './testLogins.mjs';
+import firebaseConfig from '../../firebase.json';
+import { PROJECT_ID } from '../emulators/emulatorSettings';
+import { TEST_PASSWORD } from './testLogins';
 
-const { emulators } = JSON.parse(readFileSync(new URL('../../firebase.json', import.meta.url)));
+const { emulators } = firebaseConfig;
 const getAddress = ({ host, port }) => `${host}:${port}`;
 
 process.env.FIREBASE_AUTH_EMULATOR_HOST = getAddress(emulators.auth);
 process.env.FIRESTORE_EMULATOR_HOST = getAddress(emulators.firestore);
+// Keeps Google's client libraries from probing for a cloud metadata server.
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 const app = initializeApp({ projectId: PROJECT_ID });
@@ -82,7 +83,7 @@ export function seedEntries(results) {
 /** The first of `members` owns the group. */
 export async function seedGroup({ members, ...overrides }) {
   const groupRef = firestore.collection('groups').doc();
-  const joinedAt = new Date(Date.now() - DAY_MS);
+  const joinedAt = FieldValue.serverTimestamp();
   const group = {
     name: 'Morning crew',
     ownerId: members[0].id,

@@ -1,0 +1,26 @@
+import { describe, expect, it } from 'vitest';
+
+import { signInSchema, signUpSchema } from './credentials';
+
+const FIELDS = { displayName: 'Ana', email: 'ana@example.com', password: 'eight ch' };
+
+describe('signInSchema', () => {
+  it('trims the email and leaves the password as typed', () => {
+    expect(signInSchema.parse({ email: ' ana@example.com ', password: ' abc ' })).toEqual({
+      email: 'ana@example.com',
+      password: ' abc ',
+    });
+  });
+});
+
+describe('signUpSchema', () => {
+  it.each([
+    ['displayName', ''],
+    ['displayName', 'ana@example.com'],
+    ['email', 'ana'],
+    ['password', 'seven c'],
+  ])('refuses the %s %j', (field, value) => {
+    const { error } = signUpSchema.safeParse({ ...FIELDS, [field]: value });
+    expect(error.issues.map(({ path }) => path)).toEqual([[field]]);
+  });
+});

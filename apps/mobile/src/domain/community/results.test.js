@@ -1,0 +1,68 @@
+import { array, assert, constantFrom, integer, property, record } from 'fast-check';
+import sum from 'lodash/sum';
+import uniq from 'lodash/uniq';
+import { describe, expect, it } from 'vitest';
+
+import { buildSession } from '../../../../../tests/support/buildSession';
+import { buildNextEntry, getSessionResults } from './results';
+
+const PROFILE = { displayName: 'Ana', country: 'SE', level: 'beginner' };
+
+const applyResult = (storedEntry, installId, result) =>
+  buildNextEntry({ userId: 'ana', installId, profile: PROFILE, result, storedEntry }) ??
+  storedEntry;
+
+describe('getSessionResults', () => {
+  it.each([
+    [{ type: 'maxtest' }, ['maxReps', 'totalReps']],
+    [{ type: 'assessment' }, ['maxReps']],
+    [{ type: 'emom' }, ['totalReps']],
+    [{ type: 'maxtest', wasPaused: true }, ['totalReps']],
+    [{ type: 'maxtest', verified: false }, []],
+    [{ type: 'maxtest', imported: true }, []],
+    [{ type: 'maxtest', totalReps: 0 }, []],
+  ])('ranks %j in %j', (overrides, expectedMetrics) => {
+    const results = getSessionResults(buildSession(overrides));
+    expect(uniq(results.map(({ metric }) => metric))).toEqual(expectedMetrics);
+  });
+
+  it('uses the UTC periods of the start time, not the local day', () => {
+    const startedAt = Date.parse('2027-01-31T23:30:00-05:00');
+    const results = getSessionResults(buildSession({ day: '2027-01-31', startedAt }));
+    expect(results.map(({ periodKey }) => periodKey)).toEqual(['all', '2027-02', '2027-W05']);
+  });
+});
+
+describe('buildNextEntry', () => {
+  const anyUploads = array(
+    record({ installId: constantFrom('phone', 'tablet'), value: integer({ min: 1, max: 20 }) }),
+    { minLength: 1 },
+  );
+
+  const applyUploads = (metric, uploads) =>
+    uploads.reduce(
+      (entry, { installId, value }) => applyResult(entry, installId, { metric, value }),
+      null,
+    );
+
+  const getHighestValue = (uploads) => Math.max(0, ...uploads.map(({ value }) => value));
+
+  it('keeps the best max of any install', () => {
+    assert(
+      property(anyUploads, (uploads) => {
+        expect(applyUploads('maxReps', uploads).value).toBe(getHighestValue(uploads));
+      }),
+    );
+  });
+
+  it('sums the highest subtotal of each install, whatever is resent or reordered', () => {
+    assert(
+      property(anyUploads, (uploads) => {
+        const subtotals = ['phone', 'tablet'].map((id) =>
+          getHighestValue(uploads.filter(({ installId }) => installId === id)),
+        );
+        expect(applyUploads('totalReps', uploads).value).toBe(sum(subtotals));
+      }),
+    );
+  });
+});
