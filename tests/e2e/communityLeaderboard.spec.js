@@ -55,7 +55,7 @@ test("a rename in Settings reaches a mate's board", async ({ app, secondApp, pag
   await expect(app.getText(/^Ana$/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Edit profile' }).click();
-  await app.submitForm({ 'Display name': 'Anabel' }, 'Save');
+  await app.submitForm({ 'Display name': 'Anabel' }, 'Save profile');
 
   await expect(secondApp.boardRows).toHaveAccessibleName(/Anabel, 20 reps/, COLD_START);
 });
