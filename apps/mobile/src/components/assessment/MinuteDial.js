@@ -1,8 +1,11 @@
+import { View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 
 import { colors } from '../../config/theme';
 import { MAX_TEST_SECONDS } from '../../domain/workouts/workout';
 import { Column, Text } from '../ui';
+
+const DIAL_STYLE = { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' };
 
 const TICKS = Array.from({ length: MAX_TEST_SECONDS }, (_, index) => {
   const second = index + 1;
@@ -20,15 +23,11 @@ const TICKS = Array.from({ length: MAX_TEST_SECONDS }, (_, index) => {
 /** A stopwatch face around a figure. Its text has a fixed size, so that it stays inside the face. */
 export function MinuteDial({ size, value = MAX_TEST_SECONDS, unit = 'sec' }) {
   return (
-    <Column
+    <View
       accessible
       role="img"
       aria-label={`${value} ${unit}`}
-      width={size}
-      height={size}
-      alignSelf="center"
-      alignItems="center"
-      justifyContent="center"
+      style={[DIAL_STYLE, { width: size, height: size }]}
     >
       <Column position="absolute" top={0} left={0}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
@@ -48,6 +47,6 @@ export function MinuteDial({ size, value = MAX_TEST_SECONDS, unit = 'sec' }) {
       <Text variant="label" color="$textSecondary" allowFontScaling={false}>
         {unit}
       </Text>
-    </Column>
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import Animated, {
   cancelAnimation,
   Easing,
+  interpolate,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
@@ -14,23 +15,30 @@ import { colors, radii } from '../../config/theme';
 import { Column } from '../ui';
 
 const SPREAD = 14;
-const START_OPACITY = 0.3;
+const START_OPACITY = 0.4;
 const TIMING = { duration: 2600, easing: Easing.out(Easing.cubic) };
-const RING_STYLE = { position: 'absolute', pointerEvents: 'none', backgroundColor: colors.text };
+// Small enough to hide the ring behind the button. Scaling, unlike resizing, needs no layout pass.
+const START_SCALE = { x: 0.88, y: 0.6 };
+const RING_STYLE = {
+  position: 'absolute',
+  top: -SPREAD,
+  right: -SPREAD,
+  bottom: -SPREAD,
+  left: -SPREAD,
+  borderRadius: radii.button + SPREAD,
+  backgroundColor: colors.text,
+  pointerEvents: 'none',
+};
 
 function Ring() {
   const progress = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => {
-    const spread = SPREAD * progress.get();
-    return {
-      top: -spread,
-      right: -spread,
-      bottom: -spread,
-      left: -spread,
-      borderRadius: radii.button + spread,
-      opacity: START_OPACITY * (1 - progress.get()),
-    };
-  });
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0, 1], [START_OPACITY, 0]),
+    transform: [
+      { scaleX: interpolate(progress.get(), [0, 1], [START_SCALE.x, 1]) },
+      { scaleY: interpolate(progress.get(), [0, 1], [START_SCALE.y, 1]) },
+    ],
+  }));
 
   useEffect(() => {
     progress.set(withRepeat(withTiming(1, TIMING), -1));

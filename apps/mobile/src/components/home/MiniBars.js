@@ -1,9 +1,12 @@
-import { Column, Row, Text } from '../ui';
+import { View } from 'react-native';
+
+import { Column, Text } from '../ui';
 
 const LABEL_HEIGHT = 24;
 const MIN_BAR_HEIGHT = 6;
 const MAX_BAR_WIDTH = 52;
 const GAP = 6;
+const ROW_STYLE = { flexDirection: 'row', alignItems: 'flex-end', gap: GAP };
 
 /** Draws `bars`, each `{ value, label, color, isCurrent }`. `summary` says the same in words. */
 export function MiniBars({ bars, height, summary }) {
@@ -11,14 +14,7 @@ export function MiniBars({ bars, height, summary }) {
   const getBarHeight = (value) =>
     Math.max((value / maxValue) * (height - LABEL_HEIGHT), MIN_BAR_HEIGHT);
   return (
-    <Row
-      accessible
-      role="img"
-      aria-label={summary}
-      minHeight={height}
-      alignItems="flex-end"
-      gap={GAP}
-    >
+    <View accessible role="img" aria-label={summary} style={[ROW_STYLE, { minHeight: height }]}>
       {bars.map(({ value, label, color, isCurrent }, index) => (
         <Column key={index} flex={1} alignItems="center" gap={GAP}>
           <Column
@@ -39,6 +35,6 @@ export function MiniBars({ bars, height, summary }) {
           </Text>
         </Column>
       ))}
-    </Row>
+    </View>
   );
 }

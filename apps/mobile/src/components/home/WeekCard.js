@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 
 import { listActiveDays, selectDayRange, sumReps } from '../../domain/progress/activeDays';
-import { parseDay } from '../../domain/progress/calendarDay';
+import { formatDayAs } from '../../domain/progress/calendarDay';
 import { getPeriod, listPeriods } from '../../domain/progress/periods';
 import { useCurrentStreak } from '../../hooks/sessions/useCurrentStreak';
 import { formatCount, formatNumber } from '../../utils/format';
@@ -20,7 +19,7 @@ export function WeekCard({ summaries, today }) {
     const value = sumReps(selectDayRange(activeDays, period));
     return {
       value,
-      label: format(parseDay(period.firstDay), 'EEEEE'),
+      label: formatDayAs(period.firstDay, 'EEEEE'),
       color: value > 0 ? '$fillStrong' : '$fillSelected',
       isCurrent: period.firstDay === today,
     };

@@ -1,10 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
 
 import { colors } from '../../config/theme';
 import { describeWorkout } from '../../domain/workouts/describeWorkout';
 import { getWorkoutName } from '../../domain/workouts/workout';
 import { formatCount } from '../../utils/format';
-import { Badge, Card, Column, ListRow } from '../ui';
+import { Badge, Card, ListRow } from '../ui';
 import { DayMarker } from './DayMarker';
 
 function formatStatus(session) {
@@ -25,7 +26,7 @@ export function PlanWeekList({ plan, isLocked }) {
       {plan.sessions.map((session) => {
         const isNext = session.id === plan.nextSessionId;
         return (
-          <Column key={session.id} accessible role="listitem">
+          <View key={session.id} accessible role="listitem">
             <ListRow
               leading={<DayMarker session={session} isNext={isNext} />}
               title={getWorkoutName(session)}
@@ -33,7 +34,7 @@ export function PlanWeekList({ plan, isLocked }) {
               color={session.status === 'pending' ? colors.text : colors.textSecondary}
               trailing={isNext && nextBadge}
             />
-          </Column>
+          </View>
         );
       })}
     </Card>

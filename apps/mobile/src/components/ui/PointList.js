@@ -9,7 +9,7 @@ export function PointList({ points }) {
     <Column gap="$lg" paddingVertical="$xs">
       {points.map(({ icon, title, text }, index) => (
         <Entrance key={title} index={index + 1}>
-          <Row accessible alignItems="flex-start" gap="$lg">
+          <Row alignItems="flex-start" gap="$lg">
             <IconTile icon={icon} />
             <Column flex={1}>
               <Text variant="strong">{title}</Text>

@@ -1,6 +1,7 @@
 // Targets are `{ descending, emom, tabata }`, each an array of fractional reps: one for each descending
 // set, and one for all rounds of a timed format. They are rounded only when blocks are built, so that
 // rises of 10% add up for a small target. A `sizing` is `{ baselineMaxReps, level, week }`; a plan is one.
+// Its `week` is null for a workout outside the plan.
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 

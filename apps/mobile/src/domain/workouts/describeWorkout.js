@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import sumBy from 'lodash/sumBy';
 
-import { formatCount } from '../../utils/format';
+import { formatCount, formatRoundedDuration } from '../../utils/format';
 
 const ESTIMATED_SECONDS_PER_REP = 2;
 const MAX_LISTED_SETS = 6;
@@ -33,11 +33,6 @@ function formatSets(workBlocks) {
   return `${workBlocks.map(({ targetReps }) => targetReps).join('-')} reps`;
 }
 
-function formatLength(estimatedSec) {
-  if (estimatedSec === null) return 'Untimed';
-  return estimatedSec < 60 ? `${estimatedSec} s` : `${Math.round(estimatedSec / 60)} min`;
-}
-
 /**
  * Describes anything with `blocks`. `estimatedSec` is null for an open-ended workout, and `text` joins
  * `setsText` and `lengthText`, as in "20-15-10-5 reps · 5 min".
@@ -46,7 +41,7 @@ export function describeWorkout({ blocks }) {
   const workBlocks = selectWorkBlocks(blocks);
   const estimatedSec = blocks.some(isOpenEnded) ? null : sumBy(blocks, estimateBlockSeconds);
   const setsText = formatSets(workBlocks);
-  const lengthText = formatLength(estimatedSec);
+  const lengthText = estimatedSec === null ? 'Untimed' : formatRoundedDuration(estimatedSec);
   const isSingleTimedSet = blocks.length === 1 && blocks[0].kind === 'time';
   return {
     setCount: workBlocks.length,

@@ -50,7 +50,7 @@ export function HomeScreen({ navigation }) {
             {plan && <PlanCard plan={plan} />}
             <WeekCard summaries={summaries} today={today} />
           </CardCarousel>
-          <Column gap="$sm">
+          <Column gap="$md">
             <IdlePulse isEnabled={plan !== null}>
               <Button
                 label="Start workout"
