@@ -11,6 +11,7 @@ function Glow({ color }) {
       aria-hidden
       pointerEvents="none"
       position="absolute"
+      zIndex={-1}
       top={0}
       right={0}
       bottom={0}
@@ -32,7 +33,7 @@ function Glow({ color }) {
 /** A large card, lit from its top right corner in `glowColor`. Null leaves it unlit. */
 export function HeroCard({ glowColor = colors.flame, children, ...cardProps }) {
   return (
-    <Card variant="hero" overflow="hidden" {...cardProps}>
+    <Card variant="hero" overflow="hidden" zIndex={0} {...cardProps}>
       {glowColor ? <Glow color={glowColor} /> : null}
       {children}
     </Card>
