@@ -1,7 +1,7 @@
 export const PRIVACY_POLICY = {
   title: 'Privacy policy',
   summary:
-    'Upcurl counts on your phone, and never uploads what the camera sees. Until you sign in, it sends nothing to its server. It has no ads, analytics or tracking.',
+    'Upcurl counts on your phone, and never uploads what the camera sees. Unless you use an account, it sends nothing to its server. It has no ads, analytics or tracking.',
   sections: [
     {
       heading: 'The camera',
@@ -12,7 +12,7 @@ export const PRIVACY_POLICY = {
     {
       heading: 'Kept on your phone',
       paragraphs: [
-        'Your profile and settings, each workout with the timing and depth of its reps, your plan, your own workouts, your journal, and the age group and sex you may give for the assessment.',
+        'Your profile and settings, each workout with the timing and depth of its reps, your plan, your own workouts, your journal, and the age group and sex you may give for the assessment. Home screen widgets get a copy of your streak, totals and last and next workout.',
         'With an account, your phone also keeps your sign-in, results waiting to be posted, and a copy of the community pages you opened, for use offline.',
         'An export, a shared picture or an invite goes only where you send it. Your phone’s own backup, if it’s on, may include Upcurl’s data.',
       ],
