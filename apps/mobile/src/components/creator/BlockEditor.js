@@ -37,8 +37,11 @@ function DragHandle() {
   );
 }
 
+// The block arrives as primitives: react-hook-form clones its values on each change, which defeats memo.
 export const BlockEditor = memo(function BlockEditor({
-  block,
+  blockKey,
+  kind,
+  amountText,
   index,
   isLast,
   error,
@@ -46,14 +49,13 @@ export const BlockEditor = memo(function BlockEditor({
   actions,
 }) {
   const { fontScale } = useWindowDimensions();
-  const { key, kind, amountText } = block;
   const { name, unitSuffix } = BLOCK_KINDS[kind];
   const { field, unit, min, max } = BLOCK_AMOUNTS[kind];
   const errorMessage = error?.[field]?.message;
   const position = index + 1;
 
   function handleMove(toIndex) {
-    actions.moveBlock(key, toIndex);
+    actions.moveBlock(blockKey, toIndex);
     AccessibilityInfo.announceForAccessibility(`Moved to position ${toIndex + 1}`);
   }
 
@@ -78,7 +80,7 @@ export const BlockEditor = memo(function BlockEditor({
             isInvalid={Boolean(errorMessage)}
             style={[AMOUNT_STYLE, { width: AMOUNT_WIDTH * fontScale }]}
             value={amountText}
-            onChangeText={(text) => actions.setAmountText(key, text)}
+            onChangeText={(text) => actions.setAmountText(blockKey, text)}
             onBlur={actions.validateBlocks}
           />
           <Column marginLeft="$md">
@@ -102,7 +104,7 @@ export const BlockEditor = memo(function BlockEditor({
           <IconButton
             label={`Remove block ${position}`}
             icon={X}
-            onPress={() => actions.removeBlock(key)}
+            onPress={() => actions.removeBlock(blockKey)}
           />
         </Row>
       </Row>

@@ -31,7 +31,9 @@ export function BlocksField({ form, scrollRef, onBlockAdded }) {
 
   const renderBlock = ({ item, index }) => (
     <BlockEditor
-      block={item}
+      blockKey={item.key}
+      kind={item.kind}
+      amountText={item.amountText}
       index={index}
       isLast={index === blocks.length - 1}
       error={blockErrors?.[index]}

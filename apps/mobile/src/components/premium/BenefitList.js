@@ -17,7 +17,7 @@ export const BENEFITS = {
     icon: ListPlus,
     headline: 'Train your own way',
     title: 'The workout creator',
-    description: 'Your own reps, timers and rests',
+    description: 'Mix reps, timers and rests',
   },
   video: {
     icon: Video,
