@@ -1,28 +1,64 @@
-import { getKeypoint, KEYPOINT } from './keypoints';
+import inRange from 'lodash/inRange';
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
+import { getAngleDeg, getDistance, getElevationDeg } from './geometry';
+import { getJoint } from './keypoints';
+import { getPosture } from './posture';
 
-const SIDES = [
-  [KEYPOINT.leftShoulder, KEYPOINT.leftHip, KEYPOINT.leftKnee],
-  [KEYPOINT.rightShoulder, KEYPOINT.rightHip, KEYPOINT.rightKnee],
-];
+/** An attempt needs a view of shoulder, hip and knee at this confidence. */
+export const MIN_REP_CONFIDENCE = 0.5;
 
-function getAngleDeg(start, vertex, end) {
-  const [ax, ay] = [start.x - vertex.x, start.y - vertex.y];
-  const [bx, by] = [end.x - vertex.x, end.y - vertex.y];
-  return Math.abs(Math.atan2(ax * by - ay * bx, ax * bx + ay * by)) * DEGREES_PER_RADIAN;
+// Between such views, joints at this confidence are accurate enough to follow the movement.
+const MIN_TRACKING_CONFIDENCE = 0.3;
+
+// In torso lengths. Other proportions mean that the camera looks along the body.
+const MAX_SHOULDER_SPREAD = 1;
+const MIN_THIGH_LENGTH = 0.45;
+const MAX_THIGH_LENGTH = 1.8;
+
+const EDGE_MARGIN_FRACTION = 0.02;
+
+/**
+ * @typedef {object} Body
+ * @property {number} timestampMs
+ * @property {number} confidence The lowest score of shoulder, hip and knee.
+ * @property {number} hipAngleDeg The shoulder-hip-knee angle.
+ * @property {number} torsoElevationDeg 0 when level in the frame, 90 when upright.
+ * @property {number} shoulderSpread Shoulder width in torso lengths; near 0 when seen side-on.
+ * @property {'noPerson' | 'tooClose' | 'notLying' | 'notSideOn' | null} viewIssue Why the pose
+ *   cannot be used for counting. The other values are meaningful only when this is null.
+ */
+
+function isAtFrameEdge({ x, y }, { frameWidth, frameHeight }) {
+  const margin = EDGE_MARGIN_FRACTION * Math.min(frameWidth, frameHeight);
+  return Math.min(x, y, frameWidth - x, frameHeight - y) < margin;
 }
 
-function measureSide(keypoints, indices) {
-  const [shoulder, hip, knee] = indices.map((index) => getKeypoint(keypoints, index));
+/** @returns {Body} */
+export function measureBody(pose) {
+  const shoulder = getJoint(pose.keypoints, 'Shoulder');
+  const hip = getJoint(pose.keypoints, 'Hip');
+  const knee = getJoint(pose.keypoints, 'Knee');
+  const confidence = Math.min(shoulder.score, hip.score, knee.score);
+  const hipAngleDeg = getAngleDeg(shoulder, hip, knee);
+  const torsoLength = getDistance(hip, shoulder);
+  const shoulderSpread = shoulder.width / torsoLength;
+
+  function findViewIssue() {
+    if (shoulder.score < MIN_TRACKING_CONFIDENCE || Number.isNaN(hipAngleDeg)) return 'noPerson';
+    if (isAtFrameEdge(hip, pose) || isAtFrameEdge(knee, pose)) return 'tooClose';
+    const isSideOn =
+      shoulderSpread <= MAX_SHOULDER_SPREAD &&
+      inRange(getDistance(hip, knee) / torsoLength, MIN_THIGH_LENGTH, MAX_THIGH_LENGTH);
+    if (!isSideOn || confidence < MIN_TRACKING_CONFIDENCE) return 'notSideOn';
+    return getPosture(shoulder, hip, knee) === 'standing' ? 'notLying' : null;
+  }
+
   return {
-    confidence: (shoulder.score + hip.score + knee.score) / 3,
-    hipAngleDeg: getAngleDeg(shoulder, hip, knee),
-    torsoTiltDeg: Math.atan2(hip.y - shoulder.y, Math.abs(shoulder.x - hip.x)) * DEGREES_PER_RADIAN,
+    timestampMs: pose.timestampMs,
+    confidence,
+    hipAngleDeg,
+    torsoElevationDeg: getElevationDeg(hip, shoulder),
+    shoulderSpread,
+    viewIssue: findViewIssue(),
   };
-}
-
-export function measureBody({ keypoints }) {
-  const [left, right] = SIDES.map((indices) => measureSide(keypoints, indices));
-  return left.confidence >= right.confidence ? left : right;
 }

@@ -51,3 +51,22 @@ export function getKeypoint(keypoints, keypointIndex) {
   const offset = keypointIndex * KEYPOINT_STRIDE;
   return { x: keypoints[offset], y: keypoints[offset + 1], score: keypoints[offset + 2] };
 }
+
+/**
+ * Merges a left and a right keypoint into one joint, weighted towards the better-seen side.
+ * Seen side-on the two overlap, and the model often swaps them; the merged joint is unaffected.
+ *
+ * @param {'Shoulder' | 'Hip' | 'Knee' | 'Ankle'} jointName
+ */
+export function getJoint(keypoints, jointName) {
+  'worklet';
+  const left = getKeypoint(keypoints, KEYPOINT[`left${jointName}`]);
+  const right = getKeypoint(keypoints, KEYPOINT[`right${jointName}`]);
+  const rightWeight = right.score ** 2 / (left.score ** 2 + right.score ** 2);
+  return {
+    x: left.x + (right.x - left.x) * rightWeight,
+    y: left.y + (right.y - left.y) * rightWeight,
+    score: Math.max(left.score, right.score),
+    width: Math.hypot(right.x - left.x, right.y - left.y),
+  };
+}

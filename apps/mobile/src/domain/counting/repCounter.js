@@ -1,75 +1,112 @@
-import clamp from 'lodash/clamp';
-
 import { measureBody } from './bodyMeasurement';
+import { createFloorLine } from './floorLine';
+import { createFramingMonitor } from './framing';
+import {
+  evaluateAttempt,
+  getDepth,
+  hasLeftFloor,
+  hasReturned,
+  isDown,
+  MAX_REP_DURATION_MS,
+} from './repRule';
+import { interpolateGap, isOutlier } from './trackingFaults';
 
-const MIN_CONFIDENCE = 0.5;
-const UP_ANGLE_DEG = 70;
-const LYING_ANGLE_DEG = 135;
-const LYING_TILT_DEG = 15;
-const ATTEMPT_TILT_DEG = 25;
-const MIN_DURATION_MS = 600;
-const MAX_DURATION_MS = 6000;
-const DEBOUNCE_MS = 1000;
-
-function getRefusalReason(depthOk, durationMs) {
-  if (!depthOk) return 'shallow';
-  if (durationMs < MIN_DURATION_MS) return 'tooFast';
-  return durationMs > MAX_DURATION_MS ? 'tooSlow' : null;
-}
+const LOST_TRACKING_TIMEOUT_MS = 1500;
+// Sitting for longer than this is a break, and no longer a slow rep.
+const MOVEMENT_TIMEOUT_MS = 20_000;
+const FLOOR_JITTER_DEG = 2;
 
 /**
- * `update(pose)` returns `{ attempt, depth, isLyingReady, framingIssue }`.
- * `cancelAttempt()` drops a rep under way.
+ * @typedef {object} RepEvent
+ * @property {number} t Timestamp of the pose that ended the attempt.
+ * @property {number} durationMs
+ * @property {boolean} depthOk
+ * @property {number} minAngleDeg The deepest shoulder-hip-knee angle.
+ * @property {'shallow' | 'tooFast' | 'tooSlow' | null} refusalReason Null for a counted rep.
  */
+
+/**
+ * @typedef {object} CounterReading
+ * @property {RepEvent | null} attempt Set on the one pose that ends an attempt.
+ * @property {number} depth From 0 (lying) to 1 (up).
+ * @property {boolean} isLyingReady
+ * @property {import('./framing').FramingIssue | null} framingIssue
+ */
+
 export function createRepCounter() {
-  let rep = null;
-  let lastSeenMs = null;
-  let lastNotLyingMs = null;
-
-  function finishRep(timestampMs) {
-    const durationMs = Math.round(timestampMs - rep.startMs);
-    const depthOk = rep.minAngleDeg <= UP_ANGLE_DEG;
-    return {
-      t: Math.round(timestampMs),
-      durationMs,
-      depthOk,
-      minAngleDeg: Math.round(rep.minAngleDeg),
-      refusalReason: getRefusalReason(depthOk, durationMs),
-    };
-  }
-
-  function update(pose) {
-    const { timestampMs } = pose;
-    const { confidence, hipAngleDeg, torsoTiltDeg } = measureBody(pose);
-    lastSeenMs ??= timestampMs;
-    lastNotLyingMs ??= timestampMs;
-    if (!(confidence >= MIN_CONFIDENCE)) {
-      lastNotLyingMs = timestampMs;
-      const framingIssue = timestampMs - lastSeenMs > DEBOUNCE_MS ? 'noPerson' : null;
-      return { attempt: null, depth: 0, isLyingReady: false, framingIssue };
-    }
-    lastSeenMs = timestampMs;
-    let attempt = null;
-    if (torsoTiltDeg <= LYING_TILT_DEG) {
-      if (rep?.maxTiltDeg >= ATTEMPT_TILT_DEG) attempt = finishRep(timestampMs);
-      rep = { startMs: timestampMs, minAngleDeg: hipAngleDeg, maxTiltDeg: torsoTiltDeg };
-    } else {
-      lastNotLyingMs = timestampMs;
-      if (rep) {
-        rep.minAngleDeg = Math.min(rep.minAngleDeg, hipAngleDeg);
-        rep.maxTiltDeg = Math.max(rep.maxTiltDeg, torsoTiltDeg);
-      }
-    }
-    return {
-      attempt,
-      depth: clamp((LYING_ANGLE_DEG - hipAngleDeg) / (LYING_ANGLE_DEG - UP_ANGLE_DEG), 0, 1),
-      isLyingReady: timestampMs - lastNotLyingMs >= DEBOUNCE_MS,
-      framingIssue: null,
-    };
-  }
+  const floorLine = createFloorLine();
+  const framingMonitor = createFramingMonitor();
+  // The bodies since the athlete last rested on the floor. Empty until they lie down.
+  let bodies = [];
+  let lastTwoBodies = [];
+  let depth = 0;
 
   function cancelAttempt() {
-    rep = null;
+    bodies = [];
+    lastTwoBodies = [];
+    depth = 0;
+  }
+
+  // Derived anew for each pose, because the floor line moves when the phone does.
+  function getMovement() {
+    const startRiseDeg = Math.max(0, floorLine.getRiseDeg(bodies[0]));
+    return bodies.map((body) => {
+      const riseDeg = floorLine.getRiseDeg(body);
+      return { ...body, riseDeg, liftDeg: riseDeg - startRiseDeg };
+    });
+  }
+
+  /** @returns {RepEvent | null} */
+  function advanceMovement(body) {
+    const riseDeg = floorLine.getRiseDeg(body);
+    const isOnFloor = isDown(body, riseDeg);
+    if (bodies.length === 0 && !isOnFloor) return null;
+    bodies.push(body);
+    const movement = getMovement();
+    depth = getDepth(movement);
+
+    if (!hasLeftFloor(movement)) {
+      const isResting = isOnFloor && riseDeg <= Math.max(movement[0].riseDeg, FLOOR_JITTER_DEG);
+      if (isResting) bodies = [body];
+      return null;
+    }
+    if (!hasReturned(movement)) return null;
+    bodies = [body];
+    return evaluateAttempt(movement);
+  }
+
+  function trackBody(body) {
+    if (lastTwoBodies.length > 0 && isOutlier(lastTwoBodies.at(-1), body)) return null;
+    floorLine.update(body);
+    const hiddenBody = lastTwoBodies.length === 2 ? interpolateGap(...lastTwoBodies, body) : null;
+    lastTwoBodies = [...lastTwoBodies.slice(-1), body];
+    const hiddenAttempt = hiddenBody && advanceMovement(hiddenBody);
+    return advanceMovement(body) ?? hiddenAttempt;
+  }
+
+  function hasMovementExpired(timestampMs) {
+    return (
+      bodies.length > 0 &&
+      (timestampMs - bodies.at(-1).timestampMs > LOST_TRACKING_TIMEOUT_MS ||
+        timestampMs - bodies[0].timestampMs > MOVEMENT_TIMEOUT_MS)
+    );
+  }
+
+  /**
+   * @param {import('./keypoints').Pose} pose
+   * @returns {CounterReading}
+   */
+  function update(pose) {
+    const body = measureBody(pose);
+    if (hasMovementExpired(pose.timestampMs)) cancelAttempt();
+    const isCountable = body.viewIssue === null;
+    const attempt = isCountable ? trackBody(body) : null;
+    const framing = framingMonitor.update(pose, body, {
+      isLying: isCountable && isDown(body, floorLine.getRiseDeg(body)),
+      isRepUnderWay:
+        bodies.length > 0 && pose.timestampMs - bodies[0].timestampMs <= MAX_REP_DURATION_MS,
+    });
+    return { attempt, depth, ...framing };
   }
 
   return { update, cancelAttempt };
