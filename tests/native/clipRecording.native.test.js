@@ -62,6 +62,15 @@ test.each([
   expect(await clipPromise).toMatchObject({ file: { uri: CLIP_URI }, stopReason: 'stopped' });
 });
 
+test('closes the camera although the recording never starts', async () => {
+  fakePhone.isRecorderStalled = true;
+  const { camera } = await startRecording();
+
+  await camera.setProps({ isActive: false });
+
+  await waitFor(() => expect(fakePhone.isSessionRunning).toBe(false), { timeout: 30_000 });
+});
+
 test('keeps the part that was written when the disk fills up', async () => {
   jest.spyOn(logger, 'error').mockImplementationOnce(() => {});
   const { clipPromise } = await startRecording();

@@ -76,6 +76,16 @@ test("reports 'running' only after the first inference", async () => {
   expect(camera.status).toBe('running');
 });
 
+test('falls back to the CPU when the delegate returns NaN', async () => {
+  silenceLogger();
+  fakePhone.runModel = () => [Float32Array.of(NaN)];
+  await openPoseCamera();
+
+  await playLyingFrames(5);
+
+  expect(fakePhone.lastRunDelegates).toEqual([]);
+});
+
 test("reports 'modelFailed' when the CPU fails too", async () => {
   silenceLogger();
   fakePhone.runModel = () => {

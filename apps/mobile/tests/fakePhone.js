@@ -10,6 +10,7 @@ const createDefaultState = () => ({
   cameraPositions: ['front', 'back'],
   maxOutputCount: 3,
   isResizerAvailable: true,
+  isRecorderStalled: false,
   // Where a hardware delegate throws: 'load', 'run' or null.
   delegateFailure: null,
   // Takes the input as a Float32Array, and returns the outputs as Float32Arrays.
@@ -69,6 +70,7 @@ async function createRecorder(settings) {
     async startRecording(onFinished, onError) {
       this.finish = (reason) => onFinished(this.filePath, reason);
       this.fail = onError;
+      if (fakePhone.isRecorderStalled) await new Promise(noop);
     },
     async stopRecording() {
       if (fakePhone.isSessionRunning) this.finish('stopped');

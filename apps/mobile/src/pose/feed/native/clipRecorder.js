@@ -8,6 +8,7 @@ import { CLIP_BIT_RATE, createClipResult } from '../clip';
 // Leaves room to save the workout, and stays above the 50 MB at which CameraX aborts a recording.
 export const RESERVED_DISK_BYTES = 100 * 1024 * 1024;
 const MIN_CLIP_BYTES = CLIP_BIT_RATE / 8;
+const START_TIMEOUT_MS = 1500;
 
 const STOP_REASONS = {
   stopped: 'stopped',
@@ -17,6 +18,18 @@ const STOP_REASONS = {
 
 const getUsableDiskBytes = () => Paths.availableDiskSpace - RESERVED_DISK_BYTES;
 const isDiskFull = () => getUsableDiskBytes() < MIN_CLIP_BYTES;
+
+/** Android leaves a recording pending while it gets no frames, which must not keep the camera open. */
+async function stopRecorder(recorder, recordingStart) {
+  let timeoutId;
+  const timeout = new Promise((resolve) => {
+    timeoutId = setTimeout(resolve, START_TIMEOUT_MS);
+  });
+  await Promise.race([recordingStart, timeout]);
+  clearTimeout(timeoutId);
+  // On Android this rejects if the recording has just ended, which its callbacks report.
+  await recorder.stopRecording().catch(noop);
+}
 
 async function recordClip(videoOutput, maxDurationSec, stopRequest) {
   if (isDiskFull()) throw new StorageFullError();
@@ -39,15 +52,9 @@ async function recordClip(videoOutput, maxDurationSec, stopRequest) {
       resolve(isDiskFull() ? 'storageFull' : 'stopped');
     }
 
-    async function stopOnRequest() {
-      await stopRequest;
-      // On Android this rejects if the recording has just ended, which the callbacks report.
-      await recorder.stopRecording().catch(noop);
-    }
-
-    recorder
-      .startRecording((_filePath, reason) => resolve(STOP_REASONS[reason]), handleError)
-      .then(stopOnRequest, reject);
+    const handleFinish = (_filePath, reason) => resolve(STOP_REASONS[reason]);
+    const recordingStart = recorder.startRecording(handleFinish, handleError).catch(reject);
+    stopRequest.then(() => stopRecorder(recorder, recordingStart));
   });
   return createClipResult({ uri, mimeType: 'video/mp4', startMs, maxDurationSec, stopReason });
 }

@@ -51,5 +51,7 @@ export function estimatePose(state, engine, frame, timestampMs) {
     : prepareRgbaFrame(state, frame, timestampMs);
   // The model reuses its output buffers, so they are decoded before the next run.
   const outputs = engine.model.runSync([input.buffer]).map((buffer) => new Float32Array(buffer));
+  // A faulty GPU driver returns NaN without an error.
+  if (outputs.some((output) => Number.isNaN(output[0]))) throw new Error('The model returned NaN');
   return decodePose(state.tracker, outputs);
 }
