@@ -20,7 +20,11 @@ module.exports = {
   icon: require.resolve('./assets/icon.png'),
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    infoPlist: { NSCameraUsageDescription: CAMERA_PERMISSION_TEXT },
+    infoPlist: {
+      NSCameraUsageDescription: CAMERA_PERMISSION_TEXT,
+      // By default AsyncStorage opts out of device backups, so a restored iPhone would lose every workout.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APPLICATION_ID,
