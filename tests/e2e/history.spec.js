@@ -2,10 +2,12 @@ import sharp from 'sharp';
 
 import { addDaysToDay } from '../../apps/mobile/src/domain/progress/calendarDay';
 import { buildSession } from '../support/buildSession';
+import { JournalPage } from './pages/JournalPage';
 import { ProgressPage } from './pages/ProgressPage';
 import { expectAccessible } from './support/accessibility';
 import { captureDownload } from './support/captureDownload';
 import { expect, test } from './support/fixtures';
+import { buildMediaRecords } from './support/mediaRecords';
 
 const TODAY = '2027-01-08';
 const SESSIONS = [
@@ -44,6 +46,33 @@ test('deleting a workout corrects the totals, bests and streak', async ({ app })
   await expect(progress.getChart('Total reps')).toContainText('30 reps');
   await expect(progress.getRow(/Best workout/)).toContainText('20 reps');
   await expect(app.streak).toHaveText('1');
+});
+
+test.describe('deleting a workout with a photo', () => {
+  async function deleteWorkout(mediaAnswer) {
+    await progress.deleteOpenWorkout();
+    await expect(progress.dialog).toContainText('Delete its 1 photo too?');
+    await progress.answerDialog(mediaAnswer);
+    await progress.openTab('Journal');
+  }
+
+  test.beforeEach(({ app }) =>
+    app.open({
+      path: '/history/session-0',
+      sessions: [buildSession({ id: 'session-0' })],
+      records: buildMediaRecords(1),
+    }),
+  );
+
+  test('keeps the photo on request', async ({ page }) => {
+    await deleteWorkout('Keep in journal');
+    await expect(new JournalPage(page).photoTiles).toHaveCount(1);
+  });
+
+  test('deletes the photo on request', async ({ page }) => {
+    await deleteWorkout('Delete from journal');
+    await expect(new JournalPage(page).emptyHeading).toBeVisible();
+  });
 });
 
 test('a link to a workout that does not exist says so', async ({ app }) => {

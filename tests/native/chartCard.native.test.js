@@ -18,9 +18,10 @@ function renderChart(type) {
       <ChartCard type={type} title="Reps" headline="40 reps" summary="This week" points={POINTS} />
     </TamaguiProvider>,
   );
-  const chart = screen.getByRole('adjustable');
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 334 } } });
-  return chart;
+  fireEvent(screen.getByTestId('chart-frame'), 'layout', {
+    nativeEvent: { layout: { width: 334 } },
+  });
+  return screen.getByRole('adjustable');
 }
 
 test.each(['bar', 'line'])('a tap on a %s chart shows the nearest value', (type) => {

@@ -48,7 +48,7 @@ export function ChartCard({
         <Text variant="title">{valueText}</Text>
         <Text variant="caption">{label}</Text>
       </Column>
-      <View style={FRAME_STYLE} onLayout={handleLayout}>
+      <View testID="chart-frame" style={FRAME_STYLE} onLayout={handleLayout}>
         {selectedIndex >= 0 && (
           <Column
             position="absolute"
@@ -60,19 +60,21 @@ export function ChartCard({
           />
         )}
         {width > 0 && (
-          <Column aria-hidden flex={1} justifyContent="space-between" pointerEvents="none">
-            <Plot points={points} width={width} color={color} />
-            <XAxisLabels points={points} width={width} />
-          </Column>
+          <>
+            <Column aria-hidden flex={1} justifyContent="space-between" pointerEvents="none">
+              <Plot points={points} width={width} color={color} />
+              <XAxisLabels points={points} width={width} />
+            </Column>
+            <PointSelector
+              label={`${title} chart`}
+              valueText={`${valueText}. ${label}`}
+              pointCount={points.length}
+              width={width}
+              selectedIndex={selectedIndex}
+              onSelect={(index) => setLastSelectedPoint(points[index])}
+            />
+          </>
         )}
-        <PointSelector
-          label={`${title} chart`}
-          valueText={`${valueText}. ${label}`}
-          pointCount={points.length}
-          width={width}
-          selectedIndex={selectedIndex}
-          onSelect={(index) => setLastSelectedPoint(points[index])}
-        />
       </View>
       {children}
     </Card>

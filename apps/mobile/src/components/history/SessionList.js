@@ -49,7 +49,7 @@ export function SessionList({ summaries, period }) {
       stickySectionHeadersEnabled
       showsVerticalScrollIndicator={false}
       initialNumToRender={15}
-      windowSize={7}
+      windowSize={5}
       contentContainerStyle={CONTENT_STYLE}
     />
   );

@@ -27,8 +27,16 @@ const METRICS = {
   },
 };
 
+function describeEmptyReport({ sessions, workoutCount }) {
+  if (workoutCount > 0) return 'No reps in this period';
+  return sessions.length > 0
+    ? 'Assessments don’t count towards totals'
+    : 'No workouts in this period';
+}
+
 /** Charts one `metric` of a period report's buckets. The headline defaults to the highest bucket. */
-export function MetricChart({ metric, period, buckets, headlineValue, children }) {
+export function MetricChart({ metric, report, headlineValue, children }) {
+  const { period, buckets } = report;
   const { unitName, describePeak, ...cardProps } = METRICS[metric];
   const points = useMemo(
     () =>
@@ -47,7 +55,7 @@ export function MetricChart({ metric, period, buckets, headlineValue, children }
       {...cardProps}
       points={points}
       headline={formatCount(headlineValue ?? peak?.value ?? 0, unitName)}
-      summary={peak ? describePeak(peak, buckets[0].unit) : 'No workouts in this period'}
+      summary={peak ? describePeak(peak, buckets[0].unit) : describeEmptyReport(report)}
     >
       {children}
     </ChartCard>

@@ -1,14 +1,29 @@
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 
 import { buildPeriodReport, getRepChange } from '../../domain/progress/periodReport';
 import { useToday } from '../../hooks/app/useToday';
 import { usePeriodSelection } from '../../hooks/progress/usePeriodSelection';
+import { LoadingState } from '../ui';
 import { ActivityCalendar } from './ActivityCalendar';
 import { MetricChart } from './MetricChart';
 import { PeriodFigures } from './PeriodFigures';
 import { PeriodPicker } from './PeriodPicker';
 import { PeriodWorkouts } from './PeriodWorkouts';
 import { RepChange } from './RepChange';
+
+const DETAIL_CARD_HEIGHTS = [284, 284];
+
+const PeriodDetails = memo(function PeriodDetails({ report, summaries, today }) {
+  const { period, sessions, workoutCount } = report;
+  return (
+    <>
+      {sessions.length > 0 && <MetricChart metric="maxSetReps" report={report} />}
+      {workoutCount > 0 && <MetricChart metric="streakLength" report={report} />}
+      <ActivityCalendar summaries={summaries} period={period} today={today} />
+      <PeriodWorkouts sessions={sessions} period={period} />
+    </>
+  );
+});
 
 /** The period switch and everything that follows it. */
 export function PeriodOverview({ summaries }) {
@@ -18,19 +33,21 @@ export function PeriodOverview({ summaries }) {
 
   const report = useMemo(() => buildPeriodReport(summaries, period), [summaries, period]);
   const change = useMemo(() => getRepChange(summaries, period, today), [summaries, period, today]);
-  const chartProps = { period, buckets: report.buckets };
+  // The details are mostly off screen, so the first chart does not wait for them.
+  const deferredReport = useDeferredValue(report, null);
 
   return (
     <>
       <PeriodPicker selection={selection} />
-      <MetricChart metric="totalReps" headlineValue={report.totalReps} {...chartProps}>
+      <MetricChart metric="totalReps" report={report} headlineValue={report.totalReps}>
         {change && <RepChange change={change} unit={period.unit} />}
       </MetricChart>
-      <PeriodFigures report={report} />
-      <MetricChart metric="maxSetReps" {...chartProps} />
-      <MetricChart metric="streakLength" {...chartProps} />
-      <ActivityCalendar summaries={summaries} period={period} today={today} />
-      <PeriodWorkouts sessions={report.sessions} period={period} />
+      {report.workoutCount > 0 && <PeriodFigures report={report} />}
+      {deferredReport ? (
+        <PeriodDetails report={deferredReport} summaries={summaries} today={today} />
+      ) : (
+        <LoadingState cardHeights={DETAIL_CARD_HEIGHTS} />
+      )}
     </>
   );
 }

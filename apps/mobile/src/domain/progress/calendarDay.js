@@ -1,13 +1,11 @@
 // A day is a local calendar date as 'YYYY-MM-DD'. Days compare as strings, and a stored day does not
 // change with the time zone.
+import { DAY_MS } from '@upcurl/functions/shared/periods';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-
-const DAY_MS = 86_400_000;
 
 export const toDay = (time) => formatISO(time, { representation: 'date' });
 
@@ -21,9 +19,6 @@ export const formatDayAs = (day, pattern) => format(parseDay(day), pattern);
 export const toDayNumber = (day) => Date.parse(day) / DAY_MS;
 
 export const addDaysToDay = (day, dayCount) => toDay(addDays(parseDay(day), dayCount));
-
-/** Returns the Monday of the week that contains `day`. */
-export const getWeekStartDay = (day) => toDay(startOfISOWeek(parseDay(day)));
 
 export const getMonthKey = (day) => day.slice(0, 7);
 

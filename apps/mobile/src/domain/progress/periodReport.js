@@ -60,6 +60,7 @@ export function buildPeriodReport(summaries, period) {
   });
 
   return {
+    period,
     sessions,
     totalReps: sumReps(buckets),
     workoutCount: trainingSessions.length,
