@@ -3,6 +3,7 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { widgetSnapshotSchema } from '../../apps/mobile/src/domain/widgets/widgetSnapshot';
+import { idSchema } from '../../apps/mobile/src/domain/workouts/workout';
 import { importService } from '../../apps/mobile/src/services/backup/importService';
 import { accountService } from '../../apps/mobile/src/services/community/accountService';
 import { uploadService } from '../../apps/mobile/src/services/community/uploadService';
@@ -31,6 +32,7 @@ const RECORD_READERS = {
   draft: () => draftService.readDraft(),
   'community:account': () => accountService.readAccount(),
   'community:uploads:sample-user': () => uploadService.readQueue('sample-user'),
+  photoSessionId: () => recordStore.read('photoSessionId', idSchema),
   widgetTimeline: () => recordStore.read('widgetTimeline', widgetSnapshotSchema.array()),
 };
 
@@ -52,7 +54,7 @@ describe('storage of format version 1', () => {
   beforeEach(() => replaceStoredValues(sampleEntries));
 
   test.each(Object.keys(RECORD_READERS))('opens its %s record whole', async (key) => {
-    expect(await RECORD_READERS[key]()).toMatchObject(getSampleData(key));
+    expect({ data: await RECORD_READERS[key]() }).toMatchObject({ data: getSampleData(key) });
   });
 
   test('opens its three sessions whole', async () => {

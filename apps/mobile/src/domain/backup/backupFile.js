@@ -16,7 +16,8 @@ const BACKUP_VERSION = 1;
 // Parsing drops every field that is not listed, on export and on import.
 const recordsSchema = z.object({
   profile: profileSchema.omit({ id: true, isGuest: true }),
-  settings: settingsSchema.omit({ hasOnboarded: true }),
+  // The other settings describe the device, not the user.
+  settings: settingsSchema.pick({ isVoiceEnabled: true }),
   plan: planSchema.nullable(),
   assessment: assessmentSchema.nullable(),
 });

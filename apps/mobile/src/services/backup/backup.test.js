@@ -87,6 +87,10 @@ describe('an export', () => {
     ]);
   });
 
+  test('omits the settings of the device', () => {
+    expect(JSON.parse(backupText).settings).toEqual({ isVoiceEnabled: false });
+  });
+
   test('omits the id of the install', () => {
     expect(backupText).not.toContain(sourceData.profile.id);
   });
