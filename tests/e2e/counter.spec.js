@@ -53,6 +53,21 @@ test('a change of the system clock does not move the timer', async ({ app, page 
   await expect(counter.getFigure('Time left')).toContainText('0:50');
 });
 
+test('the phone vibrates when a rest ends', async ({ app, page }) => {
+  await startFromPicker(app, 'Tabata');
+  const vibrations = await page.evaluateHandle(() => {
+    const patterns = [];
+    navigator.vibrate = (pattern) => patterns.push(pattern);
+    return patterns;
+  });
+  await counter.skipSeconds(29);
+  expect(await vibrations.jsonValue()).toHaveLength(0);
+
+  await counter.skipSeconds(1);
+
+  expect(await vibrations.jsonValue()).toHaveLength(1);
+});
+
 test.describe('a workout runs to its end', () => {
   async function expectCompleted(page, { reps, sets, duration }) {
     await page.clock.resume();

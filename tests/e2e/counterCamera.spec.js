@@ -81,6 +81,16 @@ test('leaving the view in a set is shown and announced', async ({ app, athlete }
   expect(await app.getSpokenTexts()).toContain(NO_PERSON_HINT);
 });
 
+test('a camera that freezes in a set is announced', async ({ app, athlete, page }) => {
+  await startFreeCount(app, athlete);
+
+  await page.locator('video').evaluate((video) => video.pause());
+
+  await expect
+    .poll(() => app.getSpokenTexts())
+    .toContain('The camera has no picture. Check the phone');
+});
+
 test('a camera that fails in a set pauses the workout, which goes on by tapping', async ({
   app,
   athlete,

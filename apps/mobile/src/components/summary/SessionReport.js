@@ -14,13 +14,17 @@ function Figure({ value, formatValue = formatNumber, countsUp, ...tileProps }) {
   return <StatTile value={value === null ? '–' : formatValue(displayedValue)} {...tileProps} />;
 }
 
-const listFigures = ({ totalReps, sets, durationSec, bestPaceRpm, avgPaceRpm, romScore }) => [
+const listFigures = ({ totalReps, sets, durationSec, bestPaceRpm, romScore }) => [
   { label: 'Reps', value: totalReps },
   { label: 'Sets', value: sets.length },
   { label: 'Duration', value: durationSec, formatValue: formatDuration },
-  { label: 'Range of motion', value: romScore, formatValue: formatPercent },
   { label: 'Best pace', value: Math.round(bestPaceRpm), caption: 'reps/min' },
-  { label: 'Average pace', value: Math.round(avgPaceRpm), caption: 'reps/min' },
+  {
+    label: 'Range of motion',
+    value: romScore,
+    formatValue: formatPercent,
+    caption: romScore === null ? 'The camera saw no attempts' : 'of your attempts were full reps',
+  },
 ];
 
 /** The figures, rep chart and sets of a whole session. With `countsUp` the figures rise from 0. */
