@@ -9,7 +9,7 @@ const MODAL_STYLE = { margin: 0 };
 
 /** What Dialog and Sheet share. `onHidden` runs once the modal has left the screen. */
 export function BaseModal({ label, justifyContent, onClose, onHidden, children, ...modalProps }) {
-  // Not useSafeAreaFrame, which does not follow a browser window when it is resized or rotated.
+  // Not which does not follow a browser window when it is resized or rotated.
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // react-native-animatable replaces a duration of 0 with its default of 1000 ms.
@@ -20,8 +20,8 @@ export function BaseModal({ label, justifyContent, onClose, onHidden, children, 
       style={MODAL_STYLE}
       statusBarTranslucent
       navigationBarTranslucent
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={windowSize.width}
+      deviceHeight={windowSize.height}
       backdropColor={colors.scrim}
       backdropOpacity={1}
       animationInTiming={durationMs}
