@@ -28,15 +28,7 @@ const CONTAINER_STYLE = [
  *   The object form is for browsers.
  * @param {(pose: import('../domain/counting/keypoints').Pose) => void} props.onPose
  */
-export function PoseCamera({
-  ref,
-  source,
-  isActive,
-  inferenceIntervalMs,
-  canRecord,
-  onPose,
-  onStatusChange,
-}) {
+export function PoseCamera({ inferenceIntervalMs, onPose, ...feedProps }) {
   const skeletonRef = useRef(null);
   const viewSizeRef = useRef(null);
   const [previewBox, setPreviewBox] = useState(null);
@@ -56,15 +48,7 @@ export function PoseCamera({
   return (
     <View aria-hidden style={CONTAINER_STYLE} onLayout={handleLayout} testID="pose-camera">
       <View style={previewBox ? { position: 'absolute', ...previewBox } : StyleSheet.absoluteFill}>
-        <CameraFeed
-          ref={ref}
-          source={source}
-          isActive={isActive}
-          inferenceIntervalMs={inferenceIntervalMs}
-          canRecord={canRecord}
-          onPose={handlePose}
-          onStatusChange={onStatusChange}
-        />
+        <CameraFeed {...feedProps} inferenceIntervalMs={inferenceIntervalMs} onPose={handlePose} />
         <SkeletonOverlay ref={skeletonRef} />
       </View>
     </View>
