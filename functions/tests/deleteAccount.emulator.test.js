@@ -1,5 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { deleteAccount } from '../src/accounts/deleteAccount.js';
 import {
   buildEntry,
@@ -65,7 +65,7 @@ beforeEach(async () => {
 afterEach(() => vi.restoreAllMocks());
 
 describe('deleteAccount', () => {
-  it.each([
+  test.each([
     ['an owner', 'uid-olga'],
     ['a member', 'uid-max'],
     ['a stranger', 'uid-sam'],
@@ -75,26 +75,26 @@ describe('deleteAccount', () => {
     expect(await listAuthUserIds()).not.toContain(userId);
   });
 
-  it('touches no other account, even one named in the input', async () => {
+  test('touches no other account, even one named in the input', async () => {
     const expectedPaths = await findMentions('uid-max');
     await callAs('uid-olga', deleteAccount, { userId: 'uid-max' });
     expect(await findMentions('uid-max')).toEqual(expectedPaths);
     expect(await listAuthUserIds()).toContain('uid-max');
   });
 
-  it('hands over an owned group and deletes an empty one', async () => {
+  test('hands over an owned group and deletes an empty one', async () => {
     await callAs('uid-olga', deleteAccount);
     expect(await readCollection('groups')).toMatchObject([{ ownerId: 'uid-max' }]);
   });
 
-  it('deletes more messages than one batch holds', async () => {
+  test('deletes more messages than one batch holds', async () => {
     const paths = buildIds('groups/crew/messages/extra', 501);
     await writeDocuments(Object.fromEntries(paths.map((path) => [path, { senderId: 'uid-max' }])));
     await callAs('uid-max', deleteAccount);
     expect(await findMentions('uid-max')).toEqual(['deletedAccounts/uid-max']);
   });
 
-  it.each([
+  test.each([
     ['leaving groups', () => vi.spyOn(firestore, 'runTransaction')],
     ['deleting the Auth user', () => vi.spyOn(getAuth(), 'deleteUser')],
   ])('finishes on a retry after failing at %s', async (_step, spyOnStep) => {
@@ -108,24 +108,24 @@ describe('deleteAccount', () => {
     expect(await listAuthUserIds()).not.toContain('uid-olga');
   });
 
-  it('keeps the tombstone from expiring while the Auth user exists', async () => {
+  test('keeps the tombstone from expiring while the Auth user exists', async () => {
     vi.spyOn(getAuth(), 'deleteUser').mockRejectedValueOnce(new Error('unavailable'));
     await expect(callAs('uid-olga', deleteAccount)).rejects.toThrow('unavailable');
     expect(await readDocument('deletedAccounts/uid-olga')).toEqual({});
   });
 
-  it('succeeds when repeated after a lost reply', async () => {
+  test('succeeds when repeated after a lost reply', async () => {
     await callAs('uid-olga', deleteAccount);
     await expect(callAs('uid-olga', deleteAccount)).resolves.toEqual({ userId: 'uid-olga' });
   });
 
-  it('refuses a sign-in older than five minutes', async () => {
+  test('refuses a sign-in older than five minutes', async () => {
     const call = callAs('uid-olga', deleteAccount, {}, { signInAgeSec: 301 });
     await expect(call).rejects.toMatchObject(buildRefusal('staleSignIn'));
     expect(await readDocument('profiles/uid-olga')).toBeDefined();
   });
 
-  it('refuses a signed-out caller', async () => {
+  test('refuses a signed-out caller', async () => {
     await expect(callAs(null, deleteAccount)).rejects.toMatchObject(buildRefusal('signedOut'));
   });
 });

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createGroup } from '../src/groups/createGroup.js';
 import { leaveGroup } from '../src/groups/leaveGroup.js';
 import { onGroupDeleted } from '../src/groups/onGroupDeleted.js';
@@ -36,67 +36,70 @@ describe('createGroup', () => {
     return readDocument(`groups/${response.groupId}`);
   }
 
-  it.each(['owner', 'member', 'stranger'])('makes %s the owner of a new group', async (userId) => {
-    expect(await createAndRead(userId, { name: ' Night owls ' })).toMatchObject({
-      name: 'Night owls',
-      ownerId: userId,
-      memberIds: [userId],
-      members: { [userId]: { displayName: `Name of ${userId}`, socialLinks: [] } },
-    });
-  });
+  test.each(['owner', 'member', 'stranger'])(
+    'makes %s the owner of a new group',
+    async (userId) => {
+      expect(await createAndRead(userId, { name: ' Night owls ' })).toMatchObject({
+        name: 'Night owls',
+        ownerId: userId,
+        memberIds: [userId],
+        members: { [userId]: { displayName: `Name of ${userId}`, socialLinks: [] } },
+      });
+    },
+  );
 
-  it('gives the group a legible invite code that lasts 14 days', async () => {
+  test('gives the group a legible invite code that lasts 14 days', async () => {
     const group = await createAndRead('stranger');
     expect(group.inviteCode).toMatch(/^[A-HJKMNP-Z2-9]{8}$/);
     expect(getInviteLifetimeDays(group)).toBeCloseTo(14, 2);
   });
 
-  it('drops roles and premium fields from the input', async () => {
+  test('drops roles and premium fields from the input', async () => {
     const group = await createAndRead('member', { name: 'Owls', ownerId: 'owner', premium: true });
     expect(group.ownerId).toBe('member');
     expect(group).not.toHaveProperty('premium');
   });
 
-  it.each(['ab', 'a'.repeat(31), 7, undefined])('refuses the name %j', async (name) => {
+  test.each(['ab', 'a'.repeat(31), 7, undefined])('refuses the name %j', async (name) => {
     await expect(callAs('owner', createGroup, { name })).rejects.toMatchObject({
       code: 'invalid-argument',
       details: { field: 'name' },
     });
   });
 
-  it.each([
+  test.each([
     [null, 'signedOut'],
     ['deleted', 'profileMissing'],
   ])('refuses caller %s with %s', async (userId, reason) => {
     await expect(createAndRead(userId)).rejects.toMatchObject(buildRefusal(reason));
   });
 
-  it('refuses a caller who is in the most groups allowed', async () => {
+  test('refuses a caller who is in the most groups allowed', async () => {
     for (let count = 0; count < MAX_GROUPS_PER_USER; count += 1) await createAndRead('stranger');
     await expect(createAndRead('stranger')).rejects.toMatchObject(buildRefusal('tooManyGroups'));
   });
 });
 
 describe('leaveGroup', () => {
-  it('removes a member and their copied profile', async () => {
+  test('removes a member and their copied profile', async () => {
     await callAs('member', leaveGroup, { groupId });
     const group = await readCrew();
     expect(group).toMatchObject({ ownerId: 'owner', memberIds: ['owner', 'newest'] });
     expect(group.members).not.toHaveProperty('member');
   });
 
-  it("hands an owner's group to the longest-standing member", async () => {
+  test("hands an owner's group to the longest-standing member", async () => {
     await callAs('owner', leaveGroup, { groupId });
     expect(await readCrew()).toMatchObject({ ownerId: 'member', memberIds: ['member', 'newest'] });
   });
 
-  it('deletes the group when its last member leaves', async () => {
+  test('deletes the group when its last member leaves', async () => {
     await writeDocuments({ 'groups/crew': buildGroup(['owner']) });
     await callAs('owner', leaveGroup, { groupId });
     expect(await readCrew()).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     ['stranger', 'crew', 'notMember'],
     ['owner', 'missing', 'notMember'],
     ['owner', 'crew/messages/first', 'invalidInput'],
@@ -108,7 +111,7 @@ describe('leaveGroup', () => {
 });
 
 describe('onGroupDeleted', () => {
-  it("deletes that group's messages and no others", async () => {
+  test("deletes that group's messages and no others", async () => {
     await writeDocuments({ 'groups/crew/messages/a': {}, 'groups/other/messages/a': {} });
     await onGroupDeleted.run({ params: { groupId } });
     expect(await readCollection('groups/crew/messages')).toHaveLength(0);
@@ -117,17 +120,17 @@ describe('onGroupDeleted', () => {
 });
 
 describe('removeMember', () => {
-  it('lets the owner remove a member', async () => {
+  test('lets the owner remove a member', async () => {
     await callAs('owner', removeMember, { groupId, memberId: 'member' });
     expect((await readCrew()).memberIds).toEqual(['owner', 'newest']);
   });
 
-  it('changes the invite code', async () => {
+  test('changes the invite code', async () => {
     await callAs('owner', removeMember, { groupId, memberId: 'member' });
     expect((await readCrew()).inviteCode).not.toBe('ABCD2345');
   });
 
-  it.each([
+  test.each([
     ['member', 'newest', 'notOwner'],
     ['stranger', 'member', 'notMember'],
     [null, 'member', 'signedOut'],
@@ -140,7 +143,7 @@ describe('removeMember', () => {
 });
 
 describe('renewInvite', () => {
-  it('gives the owner a new code that lasts 14 days', async () => {
+  test('gives the owner a new code that lasts 14 days', async () => {
     const { inviteCode } = await callAs('owner', renewInvite, { groupId });
     const group = await readCrew();
     expect(inviteCode).not.toBe('ABCD2345');
@@ -148,7 +151,7 @@ describe('renewInvite', () => {
     expect(getInviteLifetimeDays(group)).toBeCloseTo(14, 2);
   });
 
-  it.each([
+  test.each([
     ['member', 'notOwner'],
     ['stranger', 'notMember'],
     [null, 'signedOut'],

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import * as queries from '../src/shared/queries.js';
 
 const ROOT = join(import.meta.dirname, '../..');
@@ -78,11 +78,11 @@ function findSources(directory, pattern) {
 }
 
 describe('firestore.indexes.json', () => {
-  it.each(SPECS)('has the index for %s: %j', (_name, spec) => {
+  test.each(SPECS)('has the index for %s: %j', (_name, spec) => {
     expect(isIndexed(spec)).toBe(true);
   });
 
-  it('has no composite index that no query uses', () => {
+  test('has no composite index that no query uses', () => {
     const requiredIndexes = SPECS.map(([, spec]) => describeRequiredIndex(spec));
     const unusedIndexes = indexConfig.indexes.filter(
       (index) => !requiredIndexes.some((required) => matchesCompositeIndex(required, index)),
@@ -90,7 +90,7 @@ describe('firestore.indexes.json', () => {
     expect(unusedIndexes).toEqual([]);
   });
 
-  it.each([
+  test.each([
     { path: 'leaderboard', filters: [], order: ['updatedAt', 'desc'] },
     { path: 'leaderboard', filters: [['country', '==', 'SE']], order: ['value', 'desc'] },
     { path: 'messages', filters: [['kind', '==', 'text']], isCollectionGroup: true },
@@ -106,11 +106,11 @@ describe('the source', () => {
       .flatMap((directory) => findSources(directory, pattern))
       .map((path) => basename(path));
 
-  it('declares query specs in shared/queries.js only', () => {
+  test('declares query specs in shared/queries.js only', () => {
     expect(findFileNames(/\bfilters:/)).toEqual(['queries.js']);
   });
 
-  it('filters and orders only in the two modules that convert specs', () => {
+  test('filters and orders only in the two modules that convert specs', () => {
     expect(findFileNames(/\b(where|orderBy)\(/)).toEqual(['firestore.js', 'buildQuery.js']);
   });
 });

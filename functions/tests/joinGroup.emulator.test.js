@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { joinGroup } from '../src/groups/joinGroup.js';
 import {
   MAX_FAILED_JOINS_PER_HOUR,
@@ -36,7 +36,7 @@ beforeEach(async () => {
 });
 
 describe('joinGroup', () => {
-  it.each(['ABCD2345', ' abcd 2345 ', 'upcurl://join/ABCD2345'])(
+  test.each(['ABCD2345', ' abcd 2345 ', 'upcurl://join/ABCD2345'])(
     'adds a stranger who gives %j',
     async (code) => {
       expect(await attemptJoin('stranger', code)).toBe('crew');
@@ -44,7 +44,7 @@ describe('joinGroup', () => {
     },
   );
 
-  it('copies only the name and social links into the group', async () => {
+  test('copies only the name and social links into the group', async () => {
     await attemptJoin('stranger');
     expect((await readDocument('groups/crew')).members.stranger).toEqual({
       displayName: 'Name of stranger',
@@ -53,12 +53,12 @@ describe('joinGroup', () => {
     });
   });
 
-  it.each(['owner', 'member'])('returns the group unchanged to its %s', async (userId) => {
+  test.each(['owner', 'member'])('returns the group unchanged to its %s', async (userId) => {
     expect(await attemptJoin(userId)).toBe('crew');
     expect(await readMemberIds()).toEqual(['owner', 'member']);
   });
 
-  it.each([
+  test.each([
     [null, 'ABCD2345', 'signedOut'],
     ['deleted', 'ABCD2345', 'profileMissing'],
     ['stranger', 'ZZZZ9999', 'inviteInvalid'],
@@ -67,20 +67,20 @@ describe('joinGroup', () => {
     expect(await attemptJoin(userId, code)).toBe(reason);
   });
 
-  it('refuses an expired code', async () => {
+  test('refuses an expired code', async () => {
     const inviteExpiresAt = new Date(Date.now() - 1);
     await writeDocuments({ 'groups/crew': buildGroup(['owner'], { inviteExpiresAt }) });
     expect(await attemptJoin('stranger')).toBe('inviteExpired');
   });
 
-  it('refuses a caller who is in the most groups allowed', async () => {
+  test('refuses a caller who is in the most groups allowed', async () => {
     const group = buildGroup(['stranger'], { inviteCode: 'EFGH6789' });
     const paths = buildIds('groups/own', MAX_GROUPS_PER_USER);
     await writeDocuments(Object.fromEntries(paths.map((path) => [path, group])));
     expect(await attemptJoin('stranger')).toBe('tooManyGroups');
   });
 
-  it('holds the member cap under simultaneous joins', async () => {
+  test('holds the member cap under simultaneous joins', async () => {
     const joinerIds = buildIds('joiner', 4);
     await writeDocuments({
       'groups/crew': buildGroup(buildIds('member', MAX_GROUP_MEMBERS - 1)),
@@ -95,21 +95,21 @@ describe('joinGroup', () => {
 });
 
 describe('the rate limit on wrong codes', () => {
-  it('refuses even a valid code once it is reached', async () => {
+  test('refuses even a valid code once it is reached', async () => {
     for (let count = 0; count < MAX_FAILED_JOINS_PER_HOUR; count += 1) {
       expect(await attemptJoin('stranger', 'ZZZZ9999')).toBe('inviteInvalid');
     }
     expect(await attemptJoin('stranger')).toBe('tooManyFailedJoins');
   });
 
-  it('holds under simultaneous guesses', async () => {
+  test('holds under simultaneous guesses', async () => {
     await writeFailedJoins(MAX_FAILED_JOINS_PER_HOUR - 1, 600_000);
     const guesses = ['ZZZZ9998', 'ZZZZ9999'].map((code) => attemptJoin('stranger', code));
     const outcomes = await Promise.all(guesses);
     expect(outcomes.toSorted()).toEqual(['inviteInvalid', 'tooManyFailedJoins']);
   });
 
-  it('resets when its window ends', async () => {
+  test('resets when its window ends', async () => {
     await writeFailedJoins(MAX_FAILED_JOINS_PER_HOUR, -1);
     expect(await attemptJoin('stranger')).toBe('crew');
   });

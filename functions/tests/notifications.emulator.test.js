@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { onEntryWritten } from '../src/notifications/onEntryWritten.js';
 import { METRICS } from '../src/shared/leaderboard.js';
 import { PERIODS } from '../src/shared/periods.js';
@@ -46,13 +46,13 @@ beforeEach(async () => {
 });
 
 describe('newMax', () => {
-  it('goes to every mate and not to the actor', async () => {
+  test('goes to every mate and not to the actor', async () => {
     await writeEntry('ana', { value: 20 });
     await deliverEvents(await writeEntry('ana', { value: 30 }));
     expect(await readDeliveries()).toEqual(['newMax to ben', 'newMax to cleo']);
   });
 
-  it('names the actor, the value and the board', async () => {
+  test('names the actor, the value and the board', async () => {
     const event = await writeEntry('ana', { value: 30 });
     await deliverEvents(event);
     expect((await readCollection('notifications'))[0]).toMatchObject({
@@ -66,12 +66,12 @@ describe('newMax', () => {
     });
   });
 
-  it("is not sent for a week's best", async () => {
+  test("is not sent for a week's best", async () => {
     await deliverEvents(await writeEntry('ana', { period: 'week' }));
     expect(await readDeliveries()).toEqual([]);
   });
 
-  it('is not sent on a rename', async () => {
+  test('is not sent on a rename', async () => {
     await writeEntry('ana', { value: 30 });
     await deliverEvents(await writeEntry('ana', { value: 30, displayName: 'Anabel' }));
     expect(await readDeliveries()).toEqual([]);
@@ -79,7 +79,7 @@ describe('newMax', () => {
 });
 
 describe('rankUp', () => {
-  it.each([
+  test.each([
     ['passes', 10, 30, ['rankUp to ben']],
     ['breaks a tie with', 20, 21, ['rankUp to ben']],
     ['ties with', 10, 20, []],
@@ -92,20 +92,20 @@ describe('rankUp', () => {
     expect(await readDeliveries()).toEqual(expected);
   });
 
-  it('is not sent to a stranger who was passed', async () => {
+  test('is not sent to a stranger who was passed', async () => {
     await writeEntry('stranger', { ...WEEK_TOTAL, value: 20 });
     await deliverEvents(await writeEntry('ana', { ...WEEK_TOTAL, value: 30 }));
     expect(await readDeliveries()).toEqual([]);
   });
 
-  it('is not sent for a past period', async () => {
+  test('is not sent for a past period', async () => {
     const pastBoard = { ...WEEK_TOTAL, periodKey: '2025-W10' };
     await writeEntry('ben', { ...pastBoard, value: 20 });
     await deliverEvents(await writeEntry('ana', { ...pastBoard, value: 30 }));
     expect(await readDeliveries()).toEqual([]);
   });
 
-  it('reaches each passed mate of a full group', async () => {
+  test('reaches each passed mate of a full group', async () => {
     const mateIds = buildIds('mate', 99);
     await writeDocuments({
       'groups/crew': buildGroup(['ana', ...mateIds]),
@@ -125,28 +125,28 @@ describe('one workout gives a mate at most one notification of each kind', () =>
     events = await writeWorkout('ana', 30);
   });
 
-  it('though it writes six entries', async () => {
+  test('though it writes six entries', async () => {
     await deliverEvents(...events);
     expect(await readDeliveries()).toEqual(EXPECTED);
   });
 
-  it('though the two share several groups', async () => {
+  test('though the two share several groups', async () => {
     await writeDocuments({ 'groups/second': buildGroup(['ben', 'ana']) });
     await deliverEvents(...events);
     expect(await readDeliveries()).toEqual(EXPECTED);
   });
 
-  it('though events repeat out of order', async () => {
+  test('though events repeat out of order', async () => {
     await deliverEvents(...events.toReversed(), ...events);
     expect(await readDeliveries()).toEqual(EXPECTED);
   });
 
-  it('though events run simultaneously', async () => {
+  test('though events run simultaneously', async () => {
     await Promise.all(events.map((event) => deliverEvents(event)));
     expect(await readDeliveries()).toEqual(EXPECTED);
   });
 
-  it('though the mate deletes it before an event repeats', async () => {
+  test('though the mate deletes it before an event repeats', async () => {
     await deliverEvents(...events);
     await firestore.recursiveDelete(firestore.collection('notifications'));
     await deliverEvents(...events);
@@ -155,7 +155,7 @@ describe('one workout gives a mate at most one notification of each kind', () =>
 });
 
 describe('a late event', () => {
-  it('keeps two workouts in the order they happened', async () => {
+  test('keeps two workouts in the order they happened', async () => {
     await writeDocuments({ 'groups/crew': buildGroup(['ana', 'ben']) });
     const first = await writeEntry('ana', { value: 20, lastSessionId: 'first' });
     const second = await writeEntry('ana', { value: 30, lastSessionId: 'second' });
@@ -165,14 +165,14 @@ describe('a late event', () => {
     expect(notifications.docs.map((notification) => notification.get('value'))).toEqual([20, 30]);
   });
 
-  it('skips a mate who posted a lower value afterwards', async () => {
+  test('skips a mate who posted a lower value afterwards', async () => {
     const event = await writeEntry('ana', { ...WEEK_TOTAL, value: 30 });
     await writeEntry('ben', { ...WEEK_TOTAL, value: 20, updatedAt: new Date(Date.now() + 1000) });
     await deliverEvents(event);
     expect(await readDeliveries()).toEqual([]);
   });
 
-  it('skips a member who joined afterwards', async () => {
+  test('skips a member who joined afterwards', async () => {
     const event = await writeEntry('ana', { value: 30 });
     const joinedAt = new Date(Date.now() + 1000);
     await firestore.doc('groups/crew').update('members.cleo.joinedAt', joinedAt);
@@ -180,7 +180,7 @@ describe('a late event', () => {
     expect(await readDeliveries()).toEqual(['newMax to ben']);
   });
 
-  it('sends nothing about an actor who has left', async () => {
+  test('sends nothing about an actor who has left', async () => {
     const event = await writeEntry('ana', { value: 30 });
     await writeDocuments({ 'groups/crew': buildGroup(['ben', 'cleo']) });
     await deliverEvents(event);
@@ -189,7 +189,7 @@ describe('a late event', () => {
 });
 
 describe('reads', () => {
-  it.each([0, 300])(
+  test.each([0, 300])(
     'are the group, the passed mate and one record among %i strangers',
     async (count) => {
       const userIds = ['ben', ...buildIds('stranger', count)];

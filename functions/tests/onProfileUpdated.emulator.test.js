@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { onProfileUpdated } from '../src/accounts/onProfileUpdated.js';
 import { countOperations } from './support/countOperations.js';
 import { buildEntry, buildGroup, buildProfile, mapEntriesByPath } from './support/documents.js';
@@ -30,7 +30,7 @@ beforeEach(async () => {
 });
 
 describe('onProfileUpdated', () => {
-  it("copies name, country and level to that user's entries alone", async () => {
+  test("copies name, country and level to that user's entries alone", async () => {
     const changes = { displayName: 'Anabel', country: 'NO', level: 'advanced' };
     await onProfileUpdated.run(await writeProfile(changes));
     expect(await readCollection('leaderboard')).toMatchObject([
@@ -40,7 +40,7 @@ describe('onProfileUpdated', () => {
     ]);
   });
 
-  it('copies name and social links to their groups', async () => {
+  test('copies name and social links to their groups', async () => {
     const changes = { displayName: 'Anabel', socialLinks: [{ platform: 'x', handle: 'anabel' }] };
     await onProfileUpdated.run(await writeProfile(changes));
     expect((await readDocument('groups/crew')).members).toMatchObject({
@@ -49,7 +49,7 @@ describe('onProfileUpdated', () => {
     });
   });
 
-  it('keeps the newest name when events arrive out of order', async () => {
+  test('keeps the newest name when events arrive out of order', async () => {
     const first = await writeProfile({ displayName: 'First' });
     const second = await writeProfile({ displayName: 'Second' });
     await onProfileUpdated.run(second);
@@ -57,7 +57,7 @@ describe('onProfileUpdated', () => {
     expect((await readDocument('leaderboard/ana_maxReps_all')).displayName).toBe('Second');
   });
 
-  it('reads and writes nothing when only the block list changes', async () => {
+  test('reads and writes nothing when only the block list changes', async () => {
     const event = await writeProfile({ blockedUserIds: ['ben'] });
     const counts = await countOperations(() => onProfileUpdated.run(event));
     expect(counts).toEqual({ readCount: 0, writeCount: 0 });

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import times from 'lodash/times';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, test, onTestFinished } from 'vitest';
 
 import { createBackend } from '../../apps/mobile/src/services/community/firebase/createBackend';
 import { createEmulatorSettings } from '../../dev/emulators/emulatorSettings';
@@ -39,32 +39,32 @@ beforeEach(async () => {
 });
 
 describe('uploadResult', () => {
-  it('accepts a resend without doubling the total', async () => {
+  test('accepts a resend without doubling the total', async () => {
     const phone = await openInstall();
     await phone.uploadTotal(30);
     expect(await phone.uploadTotal(30)).toBe(true);
     expect((await readTotalEntry()).value).toBe(30);
   });
 
-  it('adds up two installs that upload simultaneously', async () => {
+  test('adds up two installs that upload simultaneously', async () => {
     const [phone, tablet] = await Promise.all([openInstall(), openInstall()]);
     await Promise.all([phone.uploadTotal(30), tablet.uploadTotal(12)]);
     expect((await readTotalEntry()).value).toBe(42);
   });
 
-  it('uses the new name after a rename on another phone', async () => {
+  test('uses the new name after a rename on another phone', async () => {
     const phone = await openInstall();
     await firestore.doc(`profiles/${member.id}`).update({ displayName: 'Renamed' });
     await phone.uploadTotal(30);
     expect(await readTotalEntry()).toMatchObject({ displayName: 'Renamed', value: 30 });
   });
 
-  it('reports a refusal by the rules', async () => {
+  test('reports a refusal by the rules', async () => {
     const phone = await openInstall();
     expect(await phone.uploadTotal(30, { period: 'month', periodKey: '2999-01' })).toBe(false);
   });
 
-  it('rejects after a sign-out, so that the result stays queued', async () => {
+  test('rejects after a sign-out, so that the result stays queued', async () => {
     const phone = await openInstall();
     await phone.auth.signOut();
     await expect(phone.uploadTotal(30)).rejects.toMatchObject({ code: 'permission-denied' });
@@ -72,7 +72,7 @@ describe('uploadResult', () => {
 });
 
 describe('a deleted account', () => {
-  it('cannot be restored by a second phone with a valid token', async () => {
+  test('cannot be restored by a second phone with a valid token', async () => {
     const [phone, tablet] = await Promise.all([openInstall(), openInstall()]);
     await phone.uploadTotal(30);
     await phone.auth.deleteAccount(TEST_PASSWORD);
@@ -85,7 +85,7 @@ describe('a deleted account', () => {
 });
 
 describe('watchMessages', () => {
-  it('loses no message between pages when new ones arrive', async () => {
+  test('loses no message between pages when new ones arrive', async () => {
     const phone = await openInstall();
     const { id: groupId } = await seedGroup({ members: [member] });
     const texts = times(40, String);

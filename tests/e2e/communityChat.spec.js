@@ -45,12 +45,16 @@ test("a mate's message can be reported, and blocking hides it until unblocked", 
   await expect(app.getMessage('Buy my shakes')).toBeVisible();
 });
 
-test('older messages load as the chat scrolls', async ({ app, page }) => {
+test("older messages load as the chat scrolls, also behind a blocked member's flood", async ({
+  app,
+  page,
+}) => {
   const { ana, ben, group, getGroupPath } = await seedGroupOfTwo();
-  await seedMessages(
-    group.id,
-    times(70, (index) => ({ senderId: ben.id, text: `Note ${index}` })),
-  );
+  await firestore.doc(`profiles/${ana.id}`).update({ blockedUserIds: ['spammer'] });
+  await seedMessages(group.id, [
+    ...times(70, (index) => ({ senderId: ben.id, text: `Note ${index}` })),
+    ...times(65, () => ({ senderId: 'spammer', text: 'Buy my shakes' })),
+  ]);
   await app.openAs(ana, { path: getGroupPath('chat') });
   await expect(app.getMessage('Note 69')).toBeInViewport();
 

@@ -1,5 +1,5 @@
 import { assert, integer, property } from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { detectAchievement } from './achievement.js';
 
 const NOW_MS = Date.parse('2027-01-08T12:00:00Z');
@@ -15,7 +15,7 @@ const buildEntry = (overrides) => ({
 });
 
 describe('detectAchievement', () => {
-  it('detects an achievement exactly when the value rises', () => {
+  test('detects an achievement exactly when the value rises', () => {
     const anyValue = integer({ min: 1, max: 5 });
     assert(
       property(anyValue, anyValue, (previousValue, value) => {
@@ -26,15 +26,15 @@ describe('detectAchievement', () => {
     );
   });
 
-  it('treats a first entry as a rise from zero', () => {
+  test('treats a first entry as a rise from zero', () => {
     expect(detectAchievement(undefined, buildEntry(), NOW_MS).previousValue).toBe(0);
   });
 
-  it('ignores a deletion', () => {
+  test('ignores a deletion', () => {
     expect(detectAchievement(buildEntry(), undefined, NOW_MS)).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['maxReps', 'all', 'all', true],
     ['maxReps', 'month', '2027-01', false],
     ['totalReps', 'all', 'all', false],

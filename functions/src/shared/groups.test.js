@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildInviteLink, inviteCodeSchema } from './groups.js';
 
 describe('inviteCodeSchema', () => {
-  it.each([
+  test.each([
     'ABCD2345',
     'abcd2345',
     ' abcd 2345\n',
@@ -16,7 +16,7 @@ describe('inviteCodeSchema', () => {
     expect(inviteCodeSchema.parse(text)).toBe('ABCD2345');
   });
 
-  it.each(['', 'ABCD234', 'ABCD23456', 'upcurl://join/'])('refuses %j', (text) => {
+  test.each(['', 'ABCD234', 'ABCD23456', 'upcurl://join/'])('refuses %j', (text) => {
     expect(inviteCodeSchema.safeParse(text).error.issues[0].message).toMatch(/8 letters/);
   });
 });

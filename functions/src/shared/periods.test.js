@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
 import { assert, constantFrom, integer, property } from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getPeriodEnd, getPeriodKey } from './periods.js';
 
 const anyTime = integer({ min: Date.UTC(2020, 0, 1), max: Date.UTC(2060, 0, 1) });
 
 describe('getPeriodKey', () => {
-  it.each([
+  test.each([
     ['week', '2027-01-03T23:59:59.999Z', '2026-W53'],
     ['week', '2027-01-04T00:00:00.000Z', '2027-W01'],
     ['week', '2029-12-31T00:00:00.000Z', '2030-W01'],
@@ -16,7 +16,7 @@ describe('getPeriodKey', () => {
     expect(getPeriodKey(period, Date.parse(isoTime))).toBe(expectedKey);
   });
 
-  it('numbers weeks as date-fns does for the same calendar day', () => {
+  test('numbers weeks as date-fns does for the same calendar day', () => {
     assert(
       property(anyTime, (timeMs) => {
         const localNoon = new Date(`${new Date(timeMs).toISOString().slice(0, 10)}T12:00`);
@@ -27,7 +27,7 @@ describe('getPeriodKey', () => {
 });
 
 describe('getPeriodEnd', () => {
-  it('is the first instant with another key', () => {
+  test('is the first instant with another key', () => {
     assert(
       property(constantFrom('week', 'month'), anyTime, (period, timeMs) => {
         const endMs = getPeriodEnd(period, timeMs);
@@ -37,7 +37,7 @@ describe('getPeriodEnd', () => {
     );
   });
 
-  it('never ends the all-time period', () => {
+  test('never ends the all-time period', () => {
     expect(getPeriodEnd('all', 0)).toBe(Infinity);
   });
 });

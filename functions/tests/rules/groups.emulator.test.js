@@ -1,5 +1,5 @@
 import { arrayUnion, serverTimestamp } from 'firebase/firestore';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MESSAGE_MAX_LENGTH } from '../../src/shared/chat.js';
 import { buildGroup } from '../support/documents.js';
 import { writeDocuments } from '../support/isolatedProject.js';
@@ -32,7 +32,7 @@ const buildText = (overrides) => ({ kind: 'text', text: 'Hi', ...overrides });
 const buildCheer = (overrides) => ({ kind: 'cheer', recipientId: 'owner', ...overrides });
 
 describe('group access', () => {
-  it.each([
+  test.each([
     ['get', ['owner', 'mate'], getGroup],
     ['listing all groups', [], (firestore) => firestore.collection('groups').get()],
     ["listing the owner's groups", ['owner'], listGroups('memberIds', 'array-contains', 'owner')],
@@ -46,7 +46,7 @@ describe('group access', () => {
     expect(await getAllowedRoles(operation)).toEqual(expectedRoles);
   });
 
-  it.each([
+  test.each([
     ['the group and its code', getGroup],
     ['the chat', listMessages],
     ['sending', (firestore) => sendMessage(firestore, buildText())],
@@ -57,7 +57,7 @@ describe('group access', () => {
 });
 
 describe("access to a mate's message", () => {
-  it.each([
+  test.each([
     ['get', ['owner', 'mate'], (firestore) => firestore.doc(MESSAGE_PATH).get()],
     ['list', ['owner', 'mate'], listMessages],
     [
@@ -76,7 +76,7 @@ describe('message fields', () => {
   const canMateSend = (message) =>
     isAllowed('mate', (firestore) => sendMessage(firestore, message));
 
-  it.each([
+  test.each([
     ['the longest text, in emoji', buildText({ text: '💪'.repeat(MESSAGE_MAX_LENGTH) })],
     ['several lines', buildText({ text: 'One\nTwo' })],
     ['a cheer', buildCheer()],
@@ -84,7 +84,7 @@ describe('message fields', () => {
     expect(await canMateSend(message)).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['a forged sender', buildText({ senderId: 'owner' })],
     ['blank text', buildText({ text: '  ' })],
     ['long text', buildText({ text: 'a'.repeat(MESSAGE_MAX_LENGTH + 1) })],

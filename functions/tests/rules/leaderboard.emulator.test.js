@@ -1,5 +1,5 @@
 import { serverTimestamp } from 'firebase/firestore';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MAX_DAILY_REPS, MAX_TEST_REPS, METRICS } from '../../src/shared/leaderboard.js';
 import { getPeriodEnd, getPeriodKey, PERIODS } from '../../src/shared/periods.js';
 import { buildEntry, getEntryPath, mapEntriesByPath } from '../support/documents.js';
@@ -20,7 +20,7 @@ function writeEntry(overrides, path) {
 const canOwnerWrite = (overrides, path) => isAllowed('owner', writeEntry(overrides, path));
 
 describe('leaderboard access', () => {
-  it.each([
+  test.each([
     ['get', ['owner', 'mate', 'stranger'], (firestore) => firestore.doc(MAX_PATH).get()],
     [
       'list',
@@ -34,30 +34,30 @@ describe('leaderboard access', () => {
     expect(await getAllowedRoles(operation)).toEqual(expectedRoles);
   });
 
-  it("refuses taking over another user's entry", async () => {
+  test("refuses taking over another user's entry", async () => {
     const ownEntry = { ...buildEntry('mate', { value: 31 }), updatedAt: serverTimestamp() };
     expect(await isAllowed('mate', writeEntry(ownEntry, MAX_PATH))).toBe(false);
   });
 
-  it('refuses a second entry under another id', async () => {
+  test('refuses a second entry under another id', async () => {
     expect(await canOwnerWrite({}, `${MAX_PATH}_2`)).toBe(false);
   });
 
-  it('refuses an entry from an account without a profile', async () => {
+  test('refuses an entry from an account without a profile', async () => {
     await adminFirestore.doc('profiles/owner').delete();
     expect(await canOwnerWrite({ period: 'week' })).toBe(false);
   });
 });
 
 describe('entry fields', () => {
-  it.each(METRICS.flatMap((metric) => PERIODS.map((period) => [metric, period])))(
+  test.each(METRICS.flatMap((metric) => PERIODS.map((period) => [metric, period])))(
     'accepts %s for the current %s',
     async (metric, period) => {
       expect(await canOwnerWrite({ metric, period })).toBe(true);
     },
   );
 
-  it.each([
+  test.each([
     ['the highest plausible max', { value: MAX_TEST_REPS }],
     ['a past week', { period: 'week', periodKey: '2025-W10' }],
     ['week 53 of a long year', { period: 'week', periodKey: '2020-W53' }],
@@ -66,7 +66,7 @@ describe('entry fields', () => {
     expect(await canOwnerWrite(overrides)).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['a lower value', { value: 29 }],
     ['an equal value', { value: 30 }],
     ['over 200 reps in 60 s', { value: MAX_TEST_REPS + 1 }],
@@ -92,7 +92,7 @@ describe('entry fields', () => {
     expect(await canOwnerWrite(overrides)).toBe(false);
   });
 
-  it.each(['week', 'month'])('refuses the next %s', async (period) => {
+  test.each(['week', 'month'])('refuses the next %s', async (period) => {
     const periodKey = getPeriodKey(period, getPeriodEnd(period, Date.now()));
     expect(await canOwnerWrite({ period, periodKey })).toBe(false);
   });
@@ -101,12 +101,12 @@ describe('entry fields', () => {
 describe('totals', () => {
   const canOwnerWriteTotal = (overrides) => canOwnerWrite({ metric: 'totalReps', ...overrides });
 
-  it("accepts a second install's subtotal", async () => {
+  test("accepts a second install's subtotal", async () => {
     const subtotals = { phone: 100, tablet: 20 };
     expect(await canOwnerWriteTotal({ value: 120, subtotals, lastInstallId: 'tablet' })).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['a total that is not the sum', { value: 130, subtotals: { phone: 120 } }],
     ['a lower subtotal', { value: 90, subtotals: { phone: 90 } }],
     ['two changed subtotals', { value: 120, subtotals: { phone: 120, tablet: 5 } }],
@@ -116,7 +116,7 @@ describe('totals', () => {
     expect(await canOwnerWriteTotal(overrides)).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['week', new Date().getUTCDay() || 7],
     ['month', new Date().getUTCDate()],
   ])('caps the current %s by its begun days', async (period, begunDayCount) => {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getAllowedRoles, setUpRulesEnvironment } from '../support/rulesEnvironment.js';
 
 const PATH = 'notifications/first';
@@ -11,7 +11,7 @@ const listNotifications = (field, userId) => (firestore) =>
   firestore.collection('notifications').where(field, '==', userId).get();
 
 describe('notification access', () => {
-  it.each([
+  test.each([
     ['get', ['owner'], (firestore) => firestore.doc(PATH).get()],
     ['listing by recipient', ['owner'], listNotifications('userId', 'owner')],
     ['listing by actor', [], listNotifications('actorId', 'mate')],

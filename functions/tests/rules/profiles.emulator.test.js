@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MAX_BLOCKED_USERS } from '../../src/shared/chat.js';
 import {
   DISPLAY_NAME_MAX_LENGTH,
@@ -21,7 +21,7 @@ const writeProfile = (overrides) => (firestore) =>
 const buildLinks = (handle) => SOCIAL_PLATFORMS.map((platform) => ({ platform, handle }));
 
 describe('profile access', () => {
-  it.each([
+  test.each([
     ['get', ['owner'], (firestore) => firestore.doc(PATH).get()],
     ['list', [], (firestore) => firestore.collection('profiles').get()],
     ['update', ['owner'], writeProfile({ displayName: 'Renamed' })],
@@ -30,12 +30,12 @@ describe('profile access', () => {
     expect(await getAllowedRoles(operation)).toEqual(expectedRoles);
   });
 
-  it('allows create to the owner alone', async () => {
+  test('allows create to the owner alone', async () => {
     await adminFirestore.doc(PATH).delete();
     expect(await getAllowedRoles(writeProfile())).toEqual(['owner']);
   });
 
-  it('refuses to recreate the profile of a deleted account', async () => {
+  test('refuses to recreate the profile of a deleted account', async () => {
     await adminFirestore.doc(PATH).delete();
     await writeDocuments({ 'deletedAccounts/owner': {} });
     expect(await isAllowed('owner', writeProfile())).toBe(false);
@@ -43,7 +43,7 @@ describe('profile access', () => {
 });
 
 describe('profile fields', () => {
-  it.each([
+  test.each([
     ['the shortest name', { displayName: 'a'.repeat(DISPLAY_NAME_MIN_LENGTH) }],
     ['the longest name, in emoji', { displayName: '💪'.repeat(DISPLAY_NAME_MAX_LENGTH) }],
     ['a link for each platform', { socialLinks: buildLinks('a'.repeat(SOCIAL_HANDLE_MAX_LENGTH)) }],
@@ -53,7 +53,7 @@ describe('profile fields', () => {
     expect(await isAllowed('owner', writeProfile(overrides))).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['a short name', { displayName: 'a'.repeat(DISPLAY_NAME_MIN_LENGTH - 1) }],
     ['a long name', { displayName: 'a'.repeat(DISPLAY_NAME_MAX_LENGTH + 1) }],
     ['a blank name', { displayName: '     ' }],

@@ -1,5 +1,5 @@
 import { serverTimestamp } from 'firebase/firestore';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { REPORT_REASONS } from '../../src/shared/chat.js';
 import { getAllowedRoles, isAllowed, setUpRulesEnvironment } from '../support/rulesEnvironment.js';
 
@@ -23,7 +23,7 @@ const createReport = (overrides) => (firestore) =>
   firestore.collection('reports').add({ ...REPORT, createdAt: serverTimestamp(), ...overrides });
 
 describe('report access', () => {
-  it.each([
+  test.each([
     ['get', [], (firestore) => firestore.doc(PATH).get()],
     [
       'list',
@@ -43,14 +43,14 @@ describe('report access', () => {
 });
 
 describe('report fields', () => {
-  it.each([
+  test.each([
     ...REPORT_REASONS.map((reason) => [`reason ${reason}`, { reason }]),
     ['a report of a cheer', { messageId: 'cheer', text: null }],
   ])('accepts %s', async (_description, overrides) => {
     expect(await isAllowed('owner', createReport(overrides))).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['a forged reporter', { reporterId: 'mate' }],
     ['a false quotation', { text: 'Something worse' }],
     ['a false sender', { senderId: 'stranger' }],

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getAllowedRoles, setUpRulesEnvironment } from '../support/rulesEnvironment.js';
 
 // `entitlements` stands for any collection that the rules do not name.
@@ -8,7 +8,7 @@ const DOCUMENT = { userId: 'owner', actorId: 'owner' };
 setUpRulesEnvironment(Object.fromEntries(COLLECTION_IDS.map((id) => [`${id}/owner`, DOCUMENT])));
 
 describe.each(COLLECTION_IDS)('%s', (collectionId) => {
-  it.each([
+  test.each([
     ['get', (collection) => collection.doc('owner').get()],
     ['list', (collection) => collection.get()],
     ['create', (collection) => collection.doc('mate').set(DOCUMENT)],

@@ -1,15 +1,16 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { spacing } from '../../config/theme';
 import { UPLOAD_REFUSED_MESSAGE } from '../../domain/community/errorMessages';
 import { useAccount } from '../../hooks/community/useAccount';
 import { useIsOffline, useReconnect } from '../../hooks/community/useConnection';
 import { useDismissRefusals, useUploadQueue } from '../../hooks/community/useUploadQueue';
 import { formatCount } from '../../utils/format';
-import { Button, Column, Notice } from '../ui';
+import { Button, Column, Notice, QueryBoundary } from '../ui';
 
 // The margin lets a 44-point target fit into a one-line strip.
 const NoticeButton = (buttonProps) => (
-  <Column margin={-12} marginLeft={0}>
+  <Column margin={-spacing.md} marginLeft={0}>
     <Button variant="plain" isCompact {...buttonProps} />
   </Column>
 );
@@ -34,7 +35,7 @@ export function OfflineBanner() {
 
 export function UploadNotice() {
   const { isDeletionStarted } = useAccount().data;
-  const { data: queue } = useUploadQueue();
+  const queueQuery = useUploadQueue();
   const dismissRefusals = useDismissRefusals();
 
   if (isDeletionStarted) {
@@ -42,12 +43,21 @@ export function UploadNotice() {
       <Notice isError message="This account is partly deleted. Finish deleting it in Settings." />
     );
   }
-  if (!queue?.refusalCount) return null;
   return (
-    <Notice
-      isError
-      message={UPLOAD_REFUSED_MESSAGE}
-      action={<NoticeButton label="OK" onPress={() => dismissRefusals.mutate()} />}
-    />
+    <QueryBoundary
+      queries={[queueQuery]}
+      errorMessage="Your waiting results couldn’t be read."
+      loading={null}
+    >
+      {({ refusalCount }) =>
+        refusalCount > 0 && (
+          <Notice
+            isError
+            message={UPLOAD_REFUSED_MESSAGE}
+            action={<NoticeButton label="OK" onPress={() => dismissRefusals.mutate()} />}
+          />
+        )
+      }
+    </QueryBoundary>
   );
 }

@@ -1,12 +1,12 @@
 import { array, assert, integer, property } from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { boardFiltersSchema, rankEntries } from './boards';
 
 const BOARD = { periodKey: '2027-W01', country: 'SE', level: 'beginner' };
 
 describe('rankEntries', () => {
-  it('ranks each entry one below the number of better entries', () => {
+  test('ranks each entry one below the number of better entries', () => {
     assert(
       property(array(integer({ min: 1, max: 6 })), (values) => {
         const rows = rankEntries(
@@ -21,7 +21,7 @@ describe('rankEntries', () => {
     );
   });
 
-  it.each([{ periodKey: '2026-W53' }, { country: 'NO' }, { level: 'advanced' }])(
+  test.each([{ periodKey: '2026-W53' }, { country: 'NO' }, { level: 'advanced' }])(
     'leaves out an entry with %j',
     (overrides) => {
       expect(rankEntries([{ ...BOARD, value: 1, ...overrides }], BOARD)).toEqual([]);
@@ -30,7 +30,7 @@ describe('rankEntries', () => {
 });
 
 describe('boardFiltersSchema', () => {
-  it.each([{}, { metric: 'x', period: 'year', country: 'Sweden', level: 'elite' }])(
+  test.each([{}, { metric: 'x', period: 'year', country: 'Sweden', level: 'elite' }])(
     'gives the default board for %j',
     (params) => {
       expect(boardFiltersSchema.parse(params)).toEqual({

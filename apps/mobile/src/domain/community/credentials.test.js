@@ -1,11 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { signInSchema, signUpSchema } from './credentials';
 
 const FIELDS = { displayName: 'Ana', email: 'ana@example.com', password: 'eight ch' };
 
 describe('signInSchema', () => {
-  it('trims the email and leaves the password as typed', () => {
+  test('trims the email and leaves the password as typed', () => {
     expect(signInSchema.parse({ email: ' ana@example.com ', password: ' abc ' })).toEqual({
       email: 'ana@example.com',
       password: ' abc ',
@@ -14,7 +14,7 @@ describe('signInSchema', () => {
 });
 
 describe('signUpSchema', () => {
-  it.each([
+  test.each([
     ['displayName', ''],
     ['displayName', 'ana@example.com'],
     ['email', 'ana'],

@@ -1,7 +1,7 @@
 import { array, assert, constantFrom, integer, property, record } from 'fast-check';
 import sum from 'lodash/sum';
 import uniq from 'lodash/uniq';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { buildSession } from '../../../../../tests/support/buildSession';
 import { buildNextEntry, getSessionResults } from './results';
@@ -13,7 +13,7 @@ const applyResult = (storedEntry, installId, result) =>
   storedEntry;
 
 describe('getSessionResults', () => {
-  it.each([
+  test.each([
     [{ type: 'maxtest' }, ['maxReps', 'totalReps']],
     [{ type: 'assessment' }, ['maxReps']],
     [{ type: 'emom' }, ['totalReps']],
@@ -26,7 +26,7 @@ describe('getSessionResults', () => {
     expect(uniq(results.map(({ metric }) => metric))).toEqual(expectedMetrics);
   });
 
-  it('uses the UTC periods of the start time, not the local day', () => {
+  test('uses the UTC periods of the start time, not the local day', () => {
     const startedAt = Date.parse('2027-01-31T23:30:00-05:00');
     const results = getSessionResults(buildSession({ day: '2027-01-31', startedAt }));
     expect(results.map(({ periodKey }) => periodKey)).toEqual(['all', '2027-02', '2027-W05']);
@@ -47,7 +47,7 @@ describe('buildNextEntry', () => {
 
   const getHighestValue = (uploads) => Math.max(0, ...uploads.map(({ value }) => value));
 
-  it('keeps the best max of any install', () => {
+  test('keeps the best max of any install', () => {
     assert(
       property(anyUploads, (uploads) => {
         expect(applyUploads('maxReps', uploads).value).toBe(getHighestValue(uploads));
@@ -55,7 +55,7 @@ describe('buildNextEntry', () => {
     );
   });
 
-  it('sums the highest subtotal of each install, whatever is resent or reordered', () => {
+  test('sums the highest subtotal of each install, whatever is resent or reordered', () => {
     assert(
       property(anyUploads, (uploads) => {
         const subtotals = ['phone', 'tablet'].map((id) =>

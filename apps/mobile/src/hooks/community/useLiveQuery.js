@@ -1,5 +1,5 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { hashKey, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
 
 import { communityCache } from '../../services/community/communityCache';
 import { logger } from '../../utils/logger';
@@ -24,12 +24,15 @@ export function logListenerError(error) {
 export function useLiveQuery(queryKey, watch, inputs) {
   const queryClient = useQueryClient();
   const userId = useUserId();
-  const [error, setError] = useState(null);
+  const [failure, setFailure] = useState(null);
   const [retryCount, setRetryCount] = useState(0);
   const { data } = useQuery({ queryKey, queryFn: readCachedData, enabled: userId !== null });
 
+  const subscriptionHash = hashKey([queryKey, inputs, retryCount]);
+  const error = failure?.subscriptionHash === subscriptionHash ? failure.error : null;
+
   function handleData(nextData) {
-    setError(null);
+    setFailure(null);
     const previousData = queryClient.getQueryData(queryKey);
     // setQueryData returns the previous object when the contents are equal.
     if (queryClient.setQueryData(queryKey, nextData) === previousData) return;
@@ -40,20 +43,19 @@ export function useLiveQuery(queryKey, watch, inputs) {
 
   function handleError(listenerError) {
     logListenerError(listenerError);
-    setError(listenerError);
+    setFailure({ subscriptionHash, error: listenerError });
   }
 
   const observer = { onData: handleData, onError: handleError };
-  const subscriptionRef = useSubscription(watch, observer, [queryKey, inputs, retryCount]);
+  const subscriptionRef = useSubscription(watch, observer, subscriptionHash);
+  const loadMore = useCallback(() => subscriptionRef.current?.loadMore(), [subscriptionRef]);
 
   return {
-    data: data ?? undefined,
+    // A failed listener has stopped, so its data must not pass for live.
+    data: error || data === null ? undefined : data,
     error,
     isError: error !== null,
-    loadMore: () => subscriptionRef.current?.loadMore(),
-    refetch() {
-      setError(null);
-      setRetryCount(retryCount + 1);
-    },
+    loadMore,
+    refetch: () => setRetryCount(retryCount + 1),
   };
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { queryKeys } from '../../config/queryKeys';
 import { useUserId } from './useAccount';
@@ -17,8 +17,14 @@ export function useServerProfile() {
 export const useBlockedUserIds = () => useServerProfile().data?.blockedUserIds ?? NO_IDS;
 
 /** Returns the items of `query` whose `authorField` is not a blocked user's id. */
-export function useUnblockedItems({ data }, authorField) {
+export function useUnblockedItems({ data, loadMore }, authorField) {
   const blockedUserIds = useBlockedUserIds();
+
+  // A page of hidden items adds no rows, so the list would never ask for the next one.
+  useEffect(() => {
+    if (blockedUserIds.includes(data?.items.at(-1)?.[authorField])) loadMore();
+  }, [data, blockedUserIds, authorField, loadMore]);
+
   return useMemo(
     () => (data?.items ?? []).filter((item) => !blockedUserIds.includes(item[authorField])),
     [data, blockedUserIds, authorField],

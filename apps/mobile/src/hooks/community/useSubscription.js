@@ -1,4 +1,3 @@
-import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useDependencies } from '../../contexts/DependenciesContext';
@@ -7,13 +6,12 @@ import { useUserId } from './useAccount';
 
 /**
  * Keeps `watch(backend, observer)` subscribed while a member is signed in, and resubscribes when
- * the contents of `inputs` change. Returns a ref to the subscription.
+ * `subscriptionKey` changes. Returns a ref to the subscription.
  */
-export function useSubscription(watch, observer, inputs = []) {
+export function useSubscription(watch, observer, subscriptionKey) {
   const { firebase } = useDependencies();
   const userId = useUserId();
   const subscriptionRef = useRef(null);
-  const inputsHash = hashKey(inputs);
 
   const subscribe = useEffectEvent(() => subscribeToBackend(firebase, watch, observer));
 
@@ -21,7 +19,7 @@ export function useSubscription(watch, observer, inputs = []) {
     if (!userId) return undefined;
     subscriptionRef.current = subscribe();
     return subscriptionRef.current.unsubscribe;
-  }, [userId, inputsHash]);
+  }, [userId, subscriptionKey]);
 
   return subscriptionRef;
 }

@@ -45,18 +45,25 @@ export function useHistoryConsent() {
   const userId = useUserId();
   const isHistoryOwner = useIsHistoryOwner();
   const unseenSessions = useUnseenSessions();
-  const decline = useQueueMutation(() => uploadService.declineSessions(userId, unseenSessions));
-  const { mutate: answer } = useRecordMutation(queryKeys.account, async ({ isAccepted }) => {
-    if (!isAccepted) await decline.mutateAsync();
-    return accountService.setHistoryOwner(userId);
-  });
+  const updateQueue = useQueueMutation((isAccepted) =>
+    isAccepted
+      ? uploadService.enqueueSessions(userId, unseenSessions)
+      : uploadService.declineSessions(userId, unseenSessions),
+  );
+  const { mutate: submitAnswer, isError } = useRecordMutation(
+    queryKeys.account,
+    async ({ isAccepted }) => {
+      await updateQueue.mutateAsync(isAccepted);
+      return accountService.setHistoryOwner(userId);
+    },
+  );
 
   const hasNothingToAsk = !isHistoryOwner && unseenSessions?.length === 0;
   useEffect(() => {
-    if (hasNothingToAsk) answer({ isAccepted: true });
-  }, [hasNothingToAsk, answer]);
+    if (hasNothingToAsk) submitAnswer({ isAccepted: true });
+  }, [hasNothingToAsk, submitAnswer]);
 
-  return { isRequired: !isHistoryOwner && unseenSessions?.length > 0, answer };
+  return { isRequired: !isHistoryOwner && unseenSessions?.length > 0, submitAnswer, isError };
 }
 
 function useRefusalToast(refusalCount) {
@@ -81,7 +88,9 @@ export function useUploadSync() {
   );
 
   useEffect(() => {
-    if (isHistoryOwner && unseenSessions?.length > 0) enqueue(unseenSessions);
+    // A queue that replaces an unreadable one has seen nothing, and must not resend the history.
+    const unsyncedSessions = unseenSessions?.filter(({ synced }) => !synced) ?? [];
+    if (isHistoryOwner && unsyncedSessions.length > 0) enqueue(unsyncedSessions);
   }, [isHistoryOwner, unseenSessions, enqueue]);
 
   const hasUploads = queue?.results.length > 0 || queue?.pendingSessions.length > 0;

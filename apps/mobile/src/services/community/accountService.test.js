@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { storedValues } from '../../../../../tests/support/fakeAsyncStorage';
 import { profileService } from '../profile/profileService';
@@ -50,7 +50,7 @@ async function signUpAsBen() {
 beforeEach(() => storedValues.clear());
 
 describe('sign-up', () => {
-  it('sends the chosen name and only the public fields of the profile', async () => {
+  test('sends the chosen name and only the public fields of the profile', async () => {
     await profileService.updateProfile({ socialLinks: LINKS });
     const { profile } = await signUpAsBen();
     expect(profile).toEqual({
@@ -61,13 +61,13 @@ describe('sign-up', () => {
     });
   });
 
-  it("does not give a second account the first one's social links", async () => {
+  test("does not give a second account the first one's social links", async () => {
     await signInAsAna();
     await accountService.clearUser();
     expect((await signUpAsBen()).profile.socialLinks).toEqual([]);
   });
 
-  it("leaves the phone's history with the first account", async () => {
+  test("leaves the phone's history with the first account", async () => {
     await signInAsAna();
     await accountService.clearUser();
     await signUpAsBen();
@@ -76,13 +76,13 @@ describe('sign-up', () => {
 });
 
 describe('syncProfile', () => {
-  it("replaces a new phone's defaults with the account's profile", async () => {
+  test("replaces a new phone's defaults with the account's profile", async () => {
     const backend = await signInAsAna();
     expect(await profileService.readProfile()).toMatchObject({ ...SERVER_PROFILE, isGuest: false });
     expect(backend.profile).toEqual(SERVER_PROFILE);
   });
 
-  it('keeps an edit from this phone and an edit from another', async () => {
+  test('keeps an edit from this phone and an edit from another', async () => {
     const backend = await signInAsAna();
     await profileService.updateProfile({ displayName: 'Anabel' });
     await backend.profiles.updateProfile('ana', { country: 'NO' });
@@ -94,7 +94,7 @@ describe('syncProfile', () => {
     expect(await profileService.readProfile()).toMatchObject(expected);
   });
 
-  it('does not recreate a profile that was deleted', async () => {
+  test('does not recreate a profile that was deleted', async () => {
     const backend = await signInAsAna();
     backend.profile = null;
     expect((await accountService.syncProfile(backend)).isDeletionStarted).toBe(true);

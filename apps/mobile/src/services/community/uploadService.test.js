@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { array, assert, asyncProperty, constantFrom, integer, record } from 'fast-check';
 import sumBy from 'lodash/sumBy';
 
@@ -56,7 +56,7 @@ beforeEach(() => {
 });
 
 describe('totals', () => {
-  it('count each session once, whichever requests and replies are lost', async () => {
+  test('count each session once, whichever requests and replies are lost', async () => {
     const anyStep = record({
       totalReps: integer({ min: 1, max: 30 }),
       outcomes: array(constantFrom('accepted', 'requestLost', 'replyLost'), { maxLength: 3 }),
@@ -80,7 +80,7 @@ describe('totals', () => {
     await assert(property);
   });
 
-  it('add to the earlier total after a reinstall', async () => {
+  test('add to the earlier total after a reinstall', async () => {
     await saveSession({ totalReps: 30 });
     await uploadQueue();
     storedValues.clear();
@@ -89,7 +89,7 @@ describe('totals', () => {
     expect(getValue('totalReps all')).toBe(40);
   });
 
-  it('keep rising after a session is deleted', async () => {
+  test('keep rising after a session is deleted', async () => {
     const session = await saveSession({ totalReps: 30 });
     await uploadQueue();
     await sessionService.deleteSession(session);
@@ -98,7 +98,7 @@ describe('totals', () => {
     expect(getValue('totalReps all')).toBe(40);
   });
 
-  it('include a session that is saved during an upload', async () => {
+  test('include a session that is saved during an upload', async () => {
     await saveSession({ totalReps: 30 });
     vi.spyOn(leaderboard, 'uploadResult').mockImplementationOnce(async (upload) => {
       await saveSession({ totalReps: 10 });
@@ -108,7 +108,7 @@ describe('totals', () => {
     expect(getValue('totalReps all')).toBe(40);
   });
 
-  it('leave out declined sessions', async () => {
+  test('leave out declined sessions', async () => {
     const history = await sessionService.addSessions([buildSession({ totalReps: 30 })]);
     await uploadService.declineSessions('ana', history);
     await saveSession({ totalReps: 10 });
@@ -118,14 +118,14 @@ describe('totals', () => {
 });
 
 describe('periods', () => {
-  it("puts a late upload in the workout's own week", async () => {
+  test("puts a late upload in the workout's own week", async () => {
     await saveSession({ totalReps: 30 });
     vi.setSystemTime('2027-02-10T12:00:00Z');
     await uploadQueue();
     expect(getValue('totalReps 2027-W01')).toBe(30);
   });
 
-  it('uploads history from before the first sign-in as all-time results only', async () => {
+  test('uploads history from before the first sign-in as all-time results only', async () => {
     await uploadService.enqueueSessions('ana', [
       buildSession({ type: 'maxtest', day: '2025-03-05', totalReps: 40 }),
       buildSession({ type: 'maxtest', day: '2026-07-08', totalReps: 25 }),
@@ -139,7 +139,7 @@ describe('periods', () => {
 });
 
 describe('the synced flag', () => {
-  it("is set only after the last of the session's results", async () => {
+  test("is set only after the last of the session's results", async () => {
     await saveSession();
     leaderboard.outcomes = ['accepted', 'accepted', 'requestLost'];
     await expect(uploadQueue()).rejects.toThrow('requestLost');
@@ -150,7 +150,7 @@ describe('the synced flag', () => {
 });
 
 describe('a refusal', () => {
-  it('drops the result, reports it and keeps the session', async () => {
+  test('drops the result, reports it and keeps the session', async () => {
     await saveSession();
     leaderboard.outcomes = ['refused'];
     expect(await uploadQueue()).toMatchObject({
@@ -161,7 +161,7 @@ describe('a refusal', () => {
     expect(await listSyncedFlags()).toEqual([false]);
   });
 
-  it('does not carry its reps into the next subtotal', async () => {
+  test('does not carry its reps into the next subtotal', async () => {
     await saveSession({ totalReps: 30 });
     leaderboard.outcomes = ['refused'];
     await uploadQueue();
@@ -170,7 +170,7 @@ describe('a refusal', () => {
     expect(getValue('totalReps all')).toBe(10);
   });
 
-  it('of over 200 reps in 60 s does not displace a valid result', async () => {
+  test('of over 200 reps in 60 s does not displace a valid result', async () => {
     await saveSession({ type: 'maxtest', totalReps: 200 });
     await saveSession({ type: 'maxtest', totalReps: 201 });
     expect((await uploadQueue()).refusalCount).toBe(1);

@@ -1,21 +1,22 @@
 import { useAccount } from '../../../hooks/community/useAccount';
 import { useHistoryConsent } from '../../../hooks/community/useUploadQueue';
-import { Button, Dialog } from '../../ui';
+import { Button, Dialog, ErrorText } from '../../ui';
 
 export function HistoryConsentDialog() {
   const { user } = useAccount().data;
-  const { isRequired, answer } = useHistoryConsent();
+  const { isRequired, isError, submitAnswer } = useHistoryConsent();
   return (
     <Dialog
       isVisible={isRequired}
       title="Add this phone’s workouts?"
       message={`Another account has used this phone. Add its saved workouts to the leaderboards as ${user?.email} only if they are yours.`}
     >
-      <Button label="Add them" onPress={() => answer({ isAccepted: true })} />
+      {isError && <ErrorText>That couldn’t be saved. Free some storage and try again.</ErrorText>}
+      <Button label="Add them" onPress={() => submitAnswer({ isAccepted: true })} />
       <Button
         label="Only new workouts"
         variant="secondary"
-        onPress={() => answer({ isAccepted: false })}
+        onPress={() => submitAnswer({ isAccepted: false })}
       />
     </Dialog>
   );

@@ -1,10 +1,19 @@
 import { messageTextSchema } from '@upcurl/functions/shared/chat';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 
+import { spacing } from '../../../config/theme';
 import { getErrorMessage } from '../../../domain/community/errorMessages';
 import { useMessageDraft, useSendText } from '../../../hooks/community/useChat';
 import { useIsOffline } from '../../../hooks/community/useConnection';
-import { Column, ErrorText, IconButton, Row, TextField } from '../../ui';
+import { Column, ErrorText, IconButton, Row, TextBox } from '../../ui';
+
+// A phone's multiline input grows with its text. `fieldSizing` makes a browser's do the same.
+const INPUT_STYLE = {
+  flex: 1,
+  maxHeight: 136,
+  paddingVertical: spacing.lg,
+  fieldSizing: 'content',
+};
 
 export function Composer({ groupId, onSent }) {
   const isOffline = useIsOffline();
@@ -19,34 +28,26 @@ export function Composer({ groupId, onSent }) {
   const errorMessage = lengthError ?? (sendText.isError ? getErrorMessage(sendText.error) : null);
   const canSend = !validationError && !isOffline && !sendText.isPending;
 
-  function handleSend() {
-    if (canSend) sendText.mutate({ groupId, text });
-  }
-
   return (
     <Column gap="$xs">
       {errorMessage ? <ErrorText>{errorMessage}</ErrorText> : null}
       <Row alignItems="flex-end" gap="$sm">
-        <Column flex={1}>
-          <TextField
-            label="Message"
-            isLabelHidden
-            placeholder="Message"
-            returnKeyType="send"
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            value={draft}
-            onChangeText={setDraft}
-            onSubmitEditing={handleSend}
-          />
-        </Column>
+        <TextBox
+          label="Message"
+          placeholder="Message"
+          multiline
+          isInvalid={Boolean(lengthError)}
+          style={INPUT_STYLE}
+          value={draft}
+          onChangeText={setDraft}
+        />
         <IconButton
           label="Send"
           icon={ArrowUp}
           variant="primary"
           size="$control"
           disabled={!canSend}
-          onPress={handleSend}
+          onPress={() => sendText.mutate({ groupId, text })}
         />
       </Row>
     </Column>

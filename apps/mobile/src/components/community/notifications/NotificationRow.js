@@ -2,13 +2,14 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 
 import { colors } from '../../../config/theme';
-import { METRIC_NAMES, PERIOD_NAMES } from '../../../domain/community/boards';
+import { METRIC_NAMES } from '../../../domain/community/boards';
 import { getMemberName } from '../../../domain/community/members';
 import { formatCount } from '../../../utils/format';
 import { Card, Column, ListRow } from '../../ui';
 import { CheerButton } from '../CheerButton';
 import { formatShortTimestamp } from '../formatTimestamp';
 
+const BOARD_NAMES = { week: 'Weekly', month: 'Monthly', all: 'All time' };
 const KINDS = {
   newMax: { Icon: Trophy, verbPhrase: 'set a new max of' },
   rankUp: { Icon: TrendingUp, verbPhrase: 'passed you with' },
@@ -22,7 +23,7 @@ export function NotificationRow({ notification, group, today, onPress }) {
   const title = `${actorName} ${verbPhrase} ${formatCount(value, 'rep')}`;
   const details = [
     METRIC_NAMES[metric],
-    PERIOD_NAMES[period],
+    BOARD_NAMES[period],
     formatShortTimestamp(createdAt, today),
   ];
 
