@@ -46,6 +46,19 @@ test('the world board filters, pages and pins a rank beyond the first page', asy
   await expect(app.getHeading('No results yet')).toBeVisible();
 });
 
+test('the country filter scrolls through the whole list', async ({ app, page }) => {
+  await app.openAs(await seedAccount());
+  await app.getButton('Country: Worldwide').click();
+  await expect(app.getField('Search countries')).toBeVisible();
+  await expectAccessible(page);
+
+  const countries = app.dialog.getByRole('radio');
+  await app.scrollUntilRendered(countries, page.getByRole('radio', { name: 'Zimbabwe' }));
+  await app.chooseOption('Zimbabwe');
+
+  await expect(app.getButton('Country: Zimbabwe')).toBeVisible();
+});
+
 test("a rename in Settings reaches a mate's board", async ({ app, secondApp, page }) => {
   const { ana, ben, getGroupPath } = await seedGroupOfTwo([
     { metric: 'maxReps', period: 'week', value: 20 },

@@ -43,7 +43,11 @@ export const MessageBubble = memo(function MessageBubble({
         {isOwn ? sentAt : `${senderName} · ${sentAt}`}
       </Text>
       <Row gap="$sm">
-        {isCheer && <PartyPopper size={18} color={colors.flame} />}
+        {isCheer && (
+          <Row>
+            <PartyPopper size={18} color={colors.flame} />
+          </Row>
+        )}
         <Text
           color={textColor}
           fontFamily={isCheer ? '$semibold' : '$regular'}

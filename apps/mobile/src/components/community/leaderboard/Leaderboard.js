@@ -1,5 +1,6 @@
 import { getPeriodEnd } from '@upcurl/functions/shared/periods';
 import Trophy from 'lucide-react-native/icons/trophy';
+import { useState } from 'react';
 
 import { useToday } from '../../../hooks/app/useToday';
 import { useUserId } from '../../../hooks/community/useAccount';
@@ -11,6 +12,7 @@ import { formatTimestamp } from '../formatTimestamp';
 import { LiveList } from '../LiveList';
 import { BoardFilters } from './BoardFilters';
 import { BoardRow } from './BoardRow';
+import { FilterSheets } from './FilterSheets';
 import { OwnRankCard } from './OwnRankCard';
 
 /** Periods end at midnight UTC, which is shown in the phone's time zone. */
@@ -26,6 +28,7 @@ function ResetTime({ period }) {
 
 function Leaderboard({ query, rows, ownRow, groupId, filters }) {
   const userId = useUserId();
+  const [openSheetTitle, setOpenSheetTitle] = useState(null);
   return (
     <Column flex={1} gap="$sm">
       <LiveList
@@ -45,12 +48,13 @@ function Leaderboard({ query, rows, ownRow, groupId, filters }) {
         }
         ListHeaderComponent={
           <Column>
-            <BoardFilters />
+            <BoardFilters onOpenSheet={setOpenSheetTitle} />
             <ResetTime period={filters.period} />
           </Column>
         }
       />
       {query.data && ownRow !== undefined && <OwnRankCard row={ownRow} filters={filters} />}
+      <FilterSheets openTitle={openSheetTitle} onClose={() => setOpenSheetTitle(null)} />
     </Column>
   );
 }
