@@ -8,7 +8,7 @@ import { PROJECT_ID } from './emulatorSettings';
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
 const LAN_CONFIG_PATH = 'firebase.lan.json';
 const READY_MESSAGE = 'All emulators ready';
-const ERROR_LINE_COUNT = 8;
+const ERROR_LINE_COUNT = 3;
 
 function requireCommand(description, command, versionFlag) {
   // macOS has a `java` stub that fails without a runtime, so being on the PATH proves nothing.
