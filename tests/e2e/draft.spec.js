@@ -17,6 +17,19 @@ test.beforeEach(async ({ context, page }) => {
   await page.clock.install({ time: new Date('2027-01-08T13:00:00') });
 });
 
+test('a workout without a rep is left without a question or a draft', async ({ app, page }) => {
+  await app.open();
+  await app.getButton('Free count').click();
+  await counter.startTapCountingOnPausedClock();
+  await counter.skipSeconds(5);
+  await page.clock.resume();
+
+  await app.getButton('Back').click();
+
+  await expect(app.streak).toBeVisible();
+  await expect(draftCard).toBeHidden();
+});
+
 test.describe('a free count at 3 reps', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.open();

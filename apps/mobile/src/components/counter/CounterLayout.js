@@ -1,20 +1,13 @@
-import { Column } from '../ui';
+import { Column, SafeAreaCanvas } from '../ui';
 
 /**
  * Puts `panel` above `children` in portrait and beside them in landscape. The tree is the same in both,
  * so that turning the phone does not restart the camera.
  */
 export function CounterLayout({ layout, header, panel, children }) {
-  const { insets, isLandscape, panelWidth } = layout;
+  const { isLandscape, panelWidth } = layout;
   return (
-    <Column
-      flex={1}
-      backgroundColor="$canvas"
-      paddingTop={insets.top}
-      paddingBottom={insets.bottom}
-      paddingLeft={insets.left}
-      paddingRight={insets.right}
-    >
+    <SafeAreaCanvas>
       {header}
       <Column
         flex={1}
@@ -33,6 +26,6 @@ export function CounterLayout({ layout, header, panel, children }) {
           {children}
         </Column>
       </Column>
-    </Column>
+    </SafeAreaCanvas>
   );
 }

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, ContentColumn } from './Layout';
+import { ContentColumn } from './Layout';
+import { SafeAreaCanvas } from './SafeAreaCanvas';
 import { ScreenHeader } from './ScreenHeader';
 
 const FILL_STYLE = { flex: 1 };
@@ -31,18 +31,10 @@ export function ScreenBody({ scrolls = true, bottomPadding = '$xl', children }) 
 
 /** A screen above the tabs: a back header when it has a `title`, and a `footer` pinned above the keyboard. */
 export function Screen({ title, headerRight, onBack, footer, scrolls, children }) {
-  const insets = useSafeAreaInsets();
   return (
     // Android draws edge to edge and does not resize the window, so it needs padding like iOS.
     <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
-      <Column
-        flex={1}
-        backgroundColor="$canvas"
-        paddingTop={insets.top}
-        paddingBottom={insets.bottom}
-        paddingLeft={insets.left}
-        paddingRight={insets.right}
-      >
+      <SafeAreaCanvas>
         {title ? <ScreenHeader title={title} right={headerRight} onBack={onBack} /> : null}
         <ScreenBody scrolls={scrolls}>{children}</ScreenBody>
         {footer && (
@@ -50,7 +42,7 @@ export function Screen({ title, headerRight, onBack, footer, scrolls, children }
             {footer}
           </ContentColumn>
         )}
-      </Column>
+      </SafeAreaCanvas>
     </KeyboardAvoidingView>
   );
 }

@@ -17,6 +17,7 @@ export { Notice } from './Notice';
 export { PointList } from './PointList';
 export { ProgressBar } from './ProgressBar';
 export { QueryBoundary } from './QueryBoundary';
+export { SafeAreaCanvas } from './SafeAreaCanvas';
 export { Screen, ScreenBody } from './Screen';
 export { Section } from './Section';
 export { Sheet } from './Sheet';

@@ -9,6 +9,7 @@ import {
   getTotalReps,
   getUpcomingWorkBlock,
   hasIdleTimeout,
+  hasProgress,
 } from './workoutRun';
 
 export const MAX_SPOKEN_REPS = 300;
@@ -54,7 +55,7 @@ function listPhaseSentences(previousRun, run) {
     case 'rest':
       return [describeRest(getRemainingSec(run)), goal && `Next, ${goal}`];
     case 'paused':
-      return ['Paused'];
+      return hasProgress(run) ? ['Paused'] : [];
     case 'finished':
       return [
         run.completed ? 'Workout complete' : 'Workout ended',

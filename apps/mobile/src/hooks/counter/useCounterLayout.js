@@ -24,5 +24,5 @@ export function useCounterLayout() {
   const readoutHeight = Math.round(
     isLandscape ? sharedHeight : (sharedHeight - sizes.control) * PORTRAIT_READOUT_SHARE,
   );
-  return { insets, isLandscape, panelWidth, readoutHeight, tileFontSize };
+  return { isLandscape, panelWidth, readoutHeight, tileFontSize };
 }

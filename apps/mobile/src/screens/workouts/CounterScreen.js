@@ -59,10 +59,7 @@ function Counter({ initialRun, settings, navigation }) {
 
   // A browser releases the wake lock of a hidden page. Each new tag requests it again.
   useKeepAwake(`counter-${view.phase}`, { suppressDeactivateWarnings: true });
-  useLeaveConfirmation({
-    isEnabled: view.hasProgress && !isFinished,
-    onLeaveAttempt: pauseWorkout,
-  });
+  useLeaveConfirmation({ isEnabled: !isFinished, onLeaveAttempt: pauseWorkout });
 
   useEffect(() => {
     if (isFinished) navigation.replace('Summary');
