@@ -9,8 +9,8 @@ const MODAL_STYLE = { margin: 0 };
 
 /** What Dialog and Sheet share. `onHidden` runs once the modal has left the screen. */
 export function BaseModal({ label, justifyContent, onClose, onHidden, children, ...modalProps }) {
-  // Not which does not follow a browser window when it is resized or rotated.
-  const frame = useWindowDimensions();
+  // Not useSafeAreaFrame, which does not follow a browser window when it is resized or rotated.
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // react-native-animatable replaces a duration of 0 with its default of 1000 ms.
   const durationMs = useReducedMotion() ? 1 : motion.modalMs;
