@@ -31,7 +31,6 @@ const RECORD_READERS = {
   customWorkouts: () => customWorkoutService.listWorkouts(),
   draft: () => draftService.readDraft(),
   'community:account': () => accountService.readAccount(),
-  'community:uploads:sample-user': () => uploadService.readQueue('sample-user'),
   photoSessionId: () => recordStore.read('photoSessionId', idSchema),
   widgetTimeline: () => recordStore.read('widgetTimeline', widgetSnapshotSchema.array()),
 };
@@ -55,6 +54,15 @@ describe('storage of format version 1', () => {
 
   test.each(Object.keys(RECORD_READERS))('opens its %s record whole', async (key) => {
     expect({ data: await RECORD_READERS[key]() }).toMatchObject({ data: getSampleData(key) });
+  });
+
+  test('opens its upload queue whole, with the paged ids first', async () => {
+    const record = getSampleData('community:uploads:sample-user');
+    const pagedIds = getSampleData('community:seen:sample-user:0');
+    expect(await uploadService.readQueue('sample-user')).toMatchObject({
+      ...record,
+      seenSessionIds: [...pagedIds, ...record.seenSessionIds],
+    });
   });
 
   test('opens its three sessions whole', async () => {

@@ -6,6 +6,10 @@ import { z } from 'zod';
 
 import { getSessionResults, isPlausibleSession, isRankableSession } from './results';
 
+// Sessions are queued in the order in which they were done, so only a clock that was set back can
+// add to an earlier period.
+const SENT_SUBTOTALS_PER_PERIOD = 6;
+
 /** One account's uploads from one install. */
 export const uploadQueueSchema = z.object({
   installId: z.string(),
@@ -25,8 +29,9 @@ export const uploadQueueSchema = z.object({
       sessionId: z.string(),
     }),
   ),
-  // This install's accepted subtotals by period key. Deleting a session does not lower them.
-  sentSubtotals: z.record(z.string(), z.int()),
+  // This install's latest accepted subtotals, by period and period key. Deleting a session does not
+  // lower them.
+  sentSubtotals: z.partialRecord(z.enum(PERIODS), z.record(z.string(), z.int())),
   // Refusals since the user last dismissed the notice.
   refusalCount: z.int(),
 });
@@ -57,7 +62,7 @@ function mergeResult(queuedResult, result, sentSubtotals) {
   if (result.metric === 'maxReps') {
     return result.value > (queuedResult?.value ?? 0) ? result : queuedResult;
   }
-  const subtotal = queuedResult?.value ?? sentSubtotals[result.periodKey] ?? 0;
+  const subtotal = queuedResult?.value ?? sentSubtotals[result.period]?.[result.periodKey] ?? 0;
   return { ...result, value: subtotal + result.value };
 }
 
@@ -95,12 +100,22 @@ function removeResult(results, sentResult) {
   );
 }
 
+function addSentSubtotal(sentSubtotals, { metric, period, periodKey, value }) {
+  if (metric !== 'totalReps') return sentSubtotals;
+  const latestEntries = sortBy(Object.entries(sentSubtotals[period] ?? {}), ([key]) => key)
+    .filter(([key]) => key !== periodKey)
+    .slice(1 - SENT_SUBTOTALS_PER_PERIOD);
+  return {
+    ...sentSubtotals,
+    [period]: { ...Object.fromEntries(latestEntries), [periodKey]: value },
+  };
+}
+
 export function recordAcceptance(queue, result) {
-  const subtotal = result.metric === 'totalReps' && { [result.periodKey]: result.value };
   return {
     ...queue,
     results: removeResult(queue.results, result),
-    sentSubtotals: { ...queue.sentSubtotals, ...subtotal },
+    sentSubtotals: addSentSubtotal(queue.sentSubtotals, result),
   };
 }
 

@@ -125,6 +125,14 @@ describe('periods', () => {
     expect(getValue('totalReps 2027-W01')).toBe(30);
   });
 
+  test('adds to an earlier week after the clock was set back', async () => {
+    for (const day of ['2027-01-08', '2027-01-15', '2027-01-22', '2027-01-09']) {
+      await saveSession({ day, totalReps: 30 });
+      await uploadQueue();
+    }
+    expect(getValue('totalReps 2027-W01')).toBe(60);
+  });
+
   test('uploads history from before the first sign-in as all-time results only', async () => {
     await uploadService.enqueueSessions('ana', [
       buildSession({ type: 'maxtest', day: '2025-03-05', totalReps: 40 }),

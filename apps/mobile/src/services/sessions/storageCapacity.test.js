@@ -5,7 +5,8 @@ import sum from 'lodash/sum';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { buildSession } from '../../../../../tests/support/buildSession';
-import fakeAsyncStorage, { storedValues } from '../../../../../tests/support/fakeAsyncStorage';
+import { storedValues } from '../../../../../tests/support/fakeAsyncStorage';
+import { listByteCounts, measureWrittenBytes } from '../../../../../tests/support/storageBytes';
 import { MAX_BACKUP_BYTES } from '../../domain/backup/backupFile';
 import { MAX_SESSIONS_PER_MONTH } from '../../domain/backup/mergeRules';
 import { addDaysToDay } from '../../domain/progress/calendarDay';
@@ -30,9 +31,6 @@ const { plugins } = createRequire(import.meta.url)('../../../app.config');
 const [, { sizeMb }] = plugins.find(([pluginPath]) => pluginPath.includes('withAsyncStorageSize'));
 const ANDROID_LIMIT_BYTES = sizeMb * 1024 * 1024;
 
-const listByteCounts = (entries) =>
-  [...entries].map(([key, value]) => Buffer.byteLength(key + value));
-
 const getLargestValueBytes = () => Math.max(...listByteCounts(storedValues));
 
 function replaceSessions(count, getFields) {
@@ -45,13 +43,10 @@ function replaceSessions(count, getFields) {
 const storeDailyWorkouts = (dayCount) =>
   replaceSessions(dayCount, (index) => ({ day: addDaysToDay(LAST_DAY, -index), totalReps: 150 }));
 
-async function measureSaveBytes() {
-  const multiSet = vi.spyOn(fakeAsyncStorage, 'multiSet');
-  await sessionService.addSessions([buildSession({ day: '2027-01-31', totalReps: 150 })]);
-  const byteCount = sum(listByteCounts(multiSet.mock.calls.flatMap(([entries]) => entries)));
-  multiSet.mockRestore();
-  return byteCount;
-}
+const measureSaveBytes = () =>
+  measureWrittenBytes(() =>
+    sessionService.addSessions([buildSession({ day: '2027-01-31', totalReps: 150 })]),
+  );
 
 describe('after ten years of daily 150-rep workouts', () => {
   let firstMonthSaveBytes;
