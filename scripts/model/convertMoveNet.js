@@ -1,6 +1,10 @@
+import difference from 'lodash/difference';
+import range from 'lodash/range';
+
 import { KEYPOINT } from '../../apps/mobile/src/domain/counting/keypoints';
 import { createGraphBuilder } from './graphBuilder';
 import { ACTIVATION, OPERATOR } from './tfliteSchema';
+import { convertDenseWeights, convertDepthwiseWeights } from './weightLayout';
 
 const COCO_KEYPOINTS = [
   'nose',
@@ -13,6 +17,10 @@ const KEYPOINT_CHANNELS = Object.keys(KEYPOINT).map((name) => COCO_KEYPOINTS.ind
 // MoveNet stores vectors as (y, x); the app reads (x, y).
 const VECTOR_CHANNELS = KEYPOINT_CHANNELS.flatMap((channel) => [2 * channel + 1, 2 * channel]);
 
+// The first projection gives these channels of the first layer a weight of almost zero.
+const UNUSED_STEM_CHANNELS = [3, 7, 11, 12, 13, 19, 26, 28];
+const STEM_CHANNELS = difference(range(32), UNUSED_STEM_CHANNELS);
+
 // Nodes are identified by the end of their name.
 const NORMALIZED_IMAGE_NODE = '/sub_1';
 const OUTPUT_NODES = {
@@ -21,6 +29,9 @@ const OUTPUT_NODES = {
   regressions: '/kpt_regress_0/conv2d_6/BiasAdd',
 };
 const CONVOLUTION_OVERRIDES = {
+  '/Conv1_relu/Relu6': { outputChannels: STEM_CHANNELS },
+  '/expanded_conv_depthwise/depthwise': { outputChannels: STEM_CHANNELS },
+  '/expanded_conv_project_BN/FusedBatchNormV3': { inputChannels: STEM_CHANNELS },
   '/kpt_heatmap_0/conv2d_5/BiasAdd': { outputChannels: KEYPOINT_CHANNELS },
   '/kpt_regress_0/conv2d_6/BiasAdd': { outputChannels: VECTOR_CHANNELS },
   // The centre and regression heads only select a person, for which every second cell is enough.
@@ -32,34 +43,6 @@ function getActivation({ attr }) {
   const fusedOperations = (attr.fused_ops?.list.s ?? []).map(atob);
   if (fusedOperations.includes('Relu6')) return ACTIVATION.relu6;
   return fusedOperations.includes('Relu') ? ACTIVATION.relu : ACTIVATION.none;
-}
-
-/** Keeps `outputChannels`, and reorders the filter from TensorFlow's HWIO layout to OHWI. */
-function convertDenseWeights(filter, bias, outputChannels = [...bias.values.keys()]) {
-  const [height, width, inputCount, outputCount] = filter.shape;
-  const getKernel = (channel) =>
-    Array.from(
-      { length: height * width * inputCount },
-      (_, index) => filter.values[index * outputCount + channel],
-    );
-  return {
-    filter: {
-      shape: [outputChannels.length, height, width, inputCount],
-      values: Uint16Array.from(outputChannels.flatMap(getKernel)),
-    },
-    bias: {
-      shape: [outputChannels.length],
-      values: Uint16Array.from(outputChannels, (channel) => bias.values[channel]),
-    },
-  };
-}
-
-function convertDepthwiseWeights(filter, bias) {
-  const [height, width, channelCount] = filter.shape;
-  return {
-    filter: { shape: [1, height, width, channelCount], values: filter.values },
-    bias: bias ?? { shape: [channelCount], values: new Uint16Array(channelCount) },
-  };
 }
 
 /**
@@ -76,14 +59,12 @@ export function convertMoveNet({ nodes, weights }, inputShape) {
   const tensorsByNode = new Map([[findNodeName(NORMALIZED_IMAGE_NODE), image]]);
 
   function convertConvolution(node, input) {
-    const overrides = overridesByNode.get(node.name);
+    const overrides = overridesByNode.get(node.name) ?? {};
     const [filter, bias] = node.input.slice(1).map((name) => weights.get(name));
     const isDepthwise = node.op.includes('Depthwise');
     return graph.addConvolution(isDepthwise ? OPERATOR.depthwiseConv2d : OPERATOR.conv2d, input, {
-      ...(isDepthwise
-        ? convertDepthwiseWeights(filter, bias)
-        : convertDenseWeights(filter, bias, overrides?.outputChannels)),
-      stride: overrides?.stride ?? Number(node.attr.strides.list.i[1]),
+      ...(isDepthwise ? convertDepthwiseWeights : convertDenseWeights)(filter, bias, overrides),
+      stride: overrides.stride ?? Number(node.attr.strides.list.i[1]),
       activation: getActivation(node),
     });
   }

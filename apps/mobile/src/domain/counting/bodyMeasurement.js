@@ -11,9 +11,12 @@ export const MIN_REP_CONFIDENCE = 0.5;
 const MIN_TRACKING_CONFIDENCE = 0.3;
 
 // In torso lengths. Other proportions mean that the camera looks along the body.
-const MAX_SHOULDER_SPREAD = 1;
 const MIN_THIGH_LENGTH = 0.45;
 const MAX_THIGH_LENGTH = 1.8;
+
+// An angled view shortens a lying torso but not an upright one, so the limit is lower upright.
+const MAX_SHOULDER_SPREAD = { reclined: 1, upright: 0.75 };
+const MIN_UPRIGHT_ELEVATION_DEG = 60;
 
 const EDGE_MARGIN_FRACTION = 0.02;
 
@@ -40,14 +43,16 @@ export function measureBody(pose) {
   const knee = getJoint(pose.keypoints, 'Knee');
   const confidence = Math.min(shoulder.score, hip.score, knee.score);
   const hipAngleDeg = getAngleDeg(shoulder, hip, knee);
+  const torsoElevationDeg = getElevationDeg(hip, shoulder);
   const torsoLength = getDistance(hip, shoulder);
   const shoulderSpread = shoulder.width / torsoLength;
 
   function findViewIssue() {
     if (shoulder.score < MIN_TRACKING_CONFIDENCE || Number.isNaN(hipAngleDeg)) return 'noPerson';
     if (isAtFrameEdge(hip, pose) || isAtFrameEdge(knee, pose)) return 'tooClose';
+    const isUpright = torsoElevationDeg >= MIN_UPRIGHT_ELEVATION_DEG;
     const isSideOn =
-      shoulderSpread <= MAX_SHOULDER_SPREAD &&
+      shoulderSpread <= MAX_SHOULDER_SPREAD[isUpright ? 'upright' : 'reclined'] &&
       inRange(getDistance(hip, knee) / torsoLength, MIN_THIGH_LENGTH, MAX_THIGH_LENGTH);
     if (!isSideOn || confidence < MIN_TRACKING_CONFIDENCE) return 'notSideOn';
     return getPosture(shoulder, hip, knee) === 'standing' ? 'notLying' : null;
@@ -57,7 +62,7 @@ export function measureBody(pose) {
     timestampMs: pose.timestampMs,
     confidence,
     hipAngleDeg,
-    torsoElevationDeg: getElevationDeg(hip, shoulder),
+    torsoElevationDeg,
     shoulderSpread,
     viewIssue: findViewIssue(),
   };

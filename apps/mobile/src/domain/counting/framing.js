@@ -14,6 +14,8 @@ const MAJORITY = 0.7;
 
 /** @typedef {'noPerson' | 'tooDark' | 'tooClose' | 'notSideOn' | 'notLying' | 'kneesNotBent'} FramingIssue */
 
+const hasIssue = ({ issue }) => issue !== null;
+
 function diagnosePoorView(pose, body) {
   if (pose.luminance < DARK_LUMINANCE) return 'tooDark';
   return body.viewIssue ?? 'noPerson';
@@ -41,10 +43,11 @@ export function createFramingMonitor() {
 
   function selectIssue() {
     if (holdsForMajority(READY_WINDOW_MS, ({ issue }) => issue === null)) return null;
-    const isNewIssue = ({ issue }) => issue !== null && issue !== framingIssue;
-    if (!holdsForMajority(ISSUE_WINDOW_MS, isNewIssue)) return framingIssue;
-    const frameCounts = countBy(frames.filter(isNewIssue), 'issue');
-    return maxBy(Object.keys(frameCounts), (issue) => frameCounts[issue]);
+    const frameCounts = countBy(frames.filter(hasIssue), 'issue');
+    const commonestIssue = maxBy(Object.keys(frameCounts), (issue) => frameCounts[issue]);
+    // Any mix of issues raises the commonest, but it takes one steady issue to replace it.
+    const isEvidence = framingIssue === null ? hasIssue : ({ issue }) => issue === commonestIssue;
+    return holdsForMajority(ISSUE_WINDOW_MS, isEvidence) ? commonestIssue : framingIssue;
   }
 
   /** @param {{ isLying: boolean, isRepUnderWay: boolean }} activity */

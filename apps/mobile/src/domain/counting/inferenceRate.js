@@ -2,7 +2,7 @@
 // timestamps never delays an inference by one more frame.
 const INTERVAL_MS_BY_PHASE = { setup: 190, countdown: 190, work: 90, rest: 490, paused: 490 };
 const FAST_WORK_INTERVAL_MS = 56;
-const FAST_REP_DURATION_MS = 1400;
+const FAST_REP_DURATION_MS = 1200;
 
 /**
  * Returns the least time from one inference to the next.

@@ -18,7 +18,7 @@ const FLOOR_JITTER_DEG = 2;
 
 /**
  * @typedef {object} RepEvent
- * @property {number} t Timestamp of the pose that ended the attempt.
+ * @property {number} t When the torso was back down, on the poses' clock.
  * @property {number} durationMs
  * @property {boolean} depthOk
  * @property {number} minAngleDeg The deepest shoulder-hip-knee angle.
@@ -33,6 +33,7 @@ const FLOOR_JITTER_DEG = 2;
  * @property {import('./framing').FramingIssue | null} framingIssue
  */
 
+/** Counts sit-ups from a series of poses. docs/counting.md states the rule. */
 export function createRepCounter() {
   const floorLine = createFloorLine();
   const framingMonitor = createFramingMonitor();
@@ -41,6 +42,7 @@ export function createRepCounter() {
   let lastTwoBodies = [];
   let depth = 0;
 
+  /** Drops a rep under way and keeps the floor line. */
   function cancelAttempt() {
     bodies = [];
     lastTwoBodies = [];
