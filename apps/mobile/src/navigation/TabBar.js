@@ -9,6 +9,7 @@ const TAB_STYLE = { flex: 1 };
 function TabButton({ options, isSelected, onPress }) {
   const { title, tabBarIcon: Icon, tabBarBadge: unreadCount } = options;
   const surface = {
+    flexGrow: 1,
     alignItems: 'center',
     borderRadius: '$round',
     backgroundColor: isSelected ? '$fillSelected' : 'transparent',

@@ -5,6 +5,7 @@ import { Badge, Text, Touchable } from '../ui';
 
 const PAD_STYLE = { flex: 1 };
 const PAD_SURFACE = {
+  flexGrow: 1,
   alignItems: 'center',
   gap: '$sm',
   paddingTop: '$xl',

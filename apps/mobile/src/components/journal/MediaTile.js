@@ -9,6 +9,7 @@ import { MediaImage } from './MediaImage';
 import { describeMediaItem } from './mediaText';
 
 const TILE_SURFACE = {
+  flexGrow: 1,
   alignItems: 'center',
   overflow: 'hidden',
   borderRadius: '$field',

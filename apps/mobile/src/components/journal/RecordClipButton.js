@@ -13,7 +13,6 @@ import { JOURNAL_UNAVAILABLE_MESSAGE } from './mediaText';
 
 const CLOCK_INTERVAL_MS = 250;
 const STOP_SURFACE = {
-  flexGrow: 0,
   alignItems: 'center',
   gap: '$xxs',
   width: '$control',

@@ -13,6 +13,7 @@ import { Card, Sheet, Text, Touchable } from '../ui';
 import { CountryList } from './CountryList';
 
 const TILE_STYLE = { flexGrow: 1, flexBasis: '40%' };
+const TILE_SURFACE = { flexGrow: 1 };
 
 /** A tile that opens a sheet. `children(saveChoice)` renders the choices, which go to `saveMutation`. */
 function ChoiceTile({ label, valueText, icon: Icon, scrolls, saveMutation, children }) {
@@ -25,6 +26,7 @@ function ChoiceTile({ label, valueText, icon: Icon, scrolls, saveMutation, child
       <Touchable
         label={`${label}: ${valueText}`}
         style={TILE_STYLE}
+        surface={TILE_SURFACE}
         onPress={() => setIsOpen(true)}
       >
         <Card flexGrow={1} gap="$xs">

@@ -58,7 +58,6 @@ export function IconButton({
   const { color, ...variantSurface } = VARIANTS[variant];
   const surface = {
     ...variantSurface,
-    flexGrow: 0,
     alignItems: 'center',
     width: size,
     height: size,

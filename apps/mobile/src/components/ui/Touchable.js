@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 
 import { motion } from '../../config/theme';
 import { Column } from './Layout';
@@ -9,6 +9,8 @@ const DISABLED_STYLE = { opacity: 0.4 };
 /**
  * The base of every control: a labelled, focusable target of at least 44 points that shows its press.
  * `style` positions the control, and `surface` holds the Tamagui style props of its box.
+ * Give `surface` a `flexGrow` only where `style` or the parent fixes the height: otherwise React
+ * Native, unlike a browser, grows the control to all the height that is available.
  */
 export function Touchable({
   label,
@@ -21,19 +23,14 @@ export function Touchable({
 }) {
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE, disabled && DISABLED_STYLE]}
       {...pressableProps}
     >
-      <Column
-        flexGrow={1}
-        justifyContent="center"
-        minWidth="$touchTarget"
-        minHeight="$touchTarget"
-        {...surface}
-      >
+      <Column justifyContent="center" minWidth="$touchTarget" minHeight="$touchTarget" {...surface}>
         {children}
       </Column>
     </Pressable>
