@@ -99,6 +99,7 @@ describe('watchMessages', () => {
     await expect.poll(() => chat?.items.length, POLL_OPTIONS).toBe(30);
 
     subscription.loadMore();
+    await expect.poll(() => chat.items.length, POLL_OPTIONS).toBe(40);
     await phone.chat.sendText(member.id, { groupId, text: 'Newest' });
 
     await expect
