@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, spacing } from '../../config/theme';
 
 const MODAL_STYLE = { margin: 0 };
+const BACKDROP_STYLE = { flex: 1, backgroundColor: colors.scrim };
+
+// The default backdrop is a TouchableWithoutFeedback, for which React 19 logs an error in a browser.
+const Backdrop = ({ onPress }) => (
+  <Pressable aria-hidden tabIndex={-1} style={BACKDROP_STYLE} onPress={onPress} />
+);
 
 /** What Dialog and Sheet share. `onHidden` runs once the modal has left the screen. */
 export function BaseModal({ label, justifyContent, onClose, onHidden, children, ...modalProps }) {
@@ -22,13 +28,12 @@ export function BaseModal({ label, justifyContent, onClose, onHidden, children, 
       navigationBarTranslucent
       deviceWidth={windowSize.width}
       deviceHeight={windowSize.height}
-      backdropColor={colors.scrim}
+      customBackdrop={<Backdrop onPress={onClose} />}
       backdropOpacity={1}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       {...modalProps}
