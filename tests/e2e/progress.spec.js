@@ -48,6 +48,13 @@ test.describe('Progress with workouts', () => {
     await expect(progress.getChart('Total reps')).toContainText(/20 reps\s*Fri 8 Jan/);
   });
 
+  test('centres a bar over its label', async () => {
+    const chart = progress.getChart('Total reps');
+    const labelBox = await chart.getByText('Thu', { exact: true }).boundingBox();
+    const [firstBarCenter] = await progress.getBarCenters('Total reps');
+    expect(firstBarCenter).toBeCloseTo(labelBox.x + labelBox.width / 2, 0);
+  });
+
   test('opens the workout of a personal best', async () => {
     await progress.getRow(/Best workout/).click();
     await expect(progress.getHeading('EMOM')).toBeVisible();

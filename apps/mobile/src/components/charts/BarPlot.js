@@ -13,13 +13,19 @@ export const BarPlot = memo(function BarPlot({ points, width, color }) {
   const slotWidth = width / points.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
   const spacing = slotWidth - barWidth;
+  // Replaces `initialSpacing`, which the library applies twice in a browser.
+  const leadingGap = { value: 0, barWidth: spacing / 2, spacing: 0 };
+  const bars = points.map((point) => ({
+    value: point.value ?? 0,
+    frontColor: point.color ?? color,
+  }));
   return (
     <BarChart
       {...getAxisProps(points, width)}
-      data={points.map((point) => ({ value: point.value ?? 0, frontColor: point.color ?? color }))}
+      data={[leadingGap, ...bars]}
       barWidth={barWidth}
       spacing={spacing}
-      initialSpacing={spacing / 2}
+      initialSpacing={0}
       barBorderTopLeftRadius={BAR_RADIUS}
       barBorderTopRightRadius={BAR_RADIUS}
       pointerConfig={POINTER_CONFIG}
