@@ -1,3 +1,4 @@
+import { buildPlan } from '../support/buildPlan';
 import { buildSession } from '../support/buildSession';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
@@ -21,6 +22,21 @@ test('the streak ends at midnight while the app is open', async ({ app, page }) 
 
   await expect(app.streak).toHaveAccessibleName('Streak: 0 days');
 });
+
+for (const [planState, records] of [
+  ['no plan', {}],
+  ['a locked plan', { plan: buildPlan({ week: 2 }) }],
+]) {
+  test(`a small phone shows Start above the tab bar with ${planState}`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open({ profile: { displayName: 'Christopher' }, records });
+
+    const startBox = await app.getButton('Start workout').boundingBox();
+    const tabBarBox = await page.getByRole('tablist').boundingBox();
+
+    expect(startBox.y + startBox.height).toBeLessThan(tabBarBox.y);
+  });
+}
 
 test.describe('an unreadable record', () => {
   test.use({ expectedErrors: /Record "settings" does not match/ });

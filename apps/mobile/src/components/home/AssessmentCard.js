@@ -15,6 +15,7 @@ export function AssessmentCard({ pendingTest }) {
       title={title}
       message={message}
       renderArt={(height) => <MinuteDial size={height} />}
+      isArtOptional
       action={
         <IdlePulse>
           <Button label={actionLabel} isCompact onPress={openAssessment} />

@@ -62,6 +62,7 @@ export function TodayCard({ plan, completedSession }) {
         renderArt={(height) => (
           <WorkoutArt workout={workout} height={height} color="$fillSelected" />
         )}
+        isArtOptional
         action={unlockButton}
       />
     );

@@ -16,6 +16,7 @@ import { DraftNotice } from '../../components/workouts/DraftNotice';
 import { findPendingAssessment } from '../../domain/plan/assessment';
 import { findCompletedPlanSession } from '../../domain/plan/plan';
 import { useCurrentHour } from '../../hooks/app/useCurrentHour';
+import { useIsShortWindow } from '../../hooks/app/useIsShortWindow';
 import { useToday } from '../../hooks/app/useToday';
 import { useAssessment } from '../../hooks/plan/useAssessment';
 import { usePlan } from '../../hooks/plan/usePlan';
@@ -27,10 +28,13 @@ const SKELETON_HEIGHTS = [300, 56, 72];
 export function HomeScreen({ navigation }) {
   const today = useToday();
   const hour = useCurrentHour();
+  const isShortWindow = useIsShortWindow();
   const { data: profile } = useProfile();
   const planQuery = usePlan();
   const assessmentQuery = useAssessment();
   const summariesQuery = useSessionSummaries();
+
+  const greeting = formatGreeting(hour, isShortWindow ? undefined : profile?.displayName);
 
   function renderContent(plan, assessment, summaries) {
     const pendingTest = findPendingAssessment({ summaries, plan, assessment });
@@ -70,7 +74,7 @@ export function HomeScreen({ navigation }) {
   }
 
   return (
-    <TabScreen title={formatGreeting(hour, profile?.displayName)}>
+    <TabScreen title={greeting}>
       <DraftNotice />
       <QueryBoundary
         queries={[planQuery, assessmentQuery, summariesQuery]}
