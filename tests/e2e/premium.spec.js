@@ -36,6 +36,12 @@ test('a purchase unlocks premium for the chosen period', async ({ app, page, pay
   await expect(paywall.settingsRow).toContainText('Active · paid until 8 Feb 2027');
 });
 
+test('a small phone shows Subscribe without scrolling', async ({ page, paywall }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await paywall.open();
+  await expect(paywall.subscribeButton).toBeInViewport({ ratio: 1 });
+});
+
 test('a cancelled purchase says that nothing was charged', async ({ paywall }) => {
   await paywall.open({ nextOutcome: 'cancelled' });
 

@@ -1,5 +1,6 @@
+import { useIsShortWindow } from '../../hooks/app/useIsShortWindow';
 import { useHasBilling } from '../../hooks/premium/usePurchases';
-import { Button, CompletionMark, Heading, HeroCard, Sheet } from '../ui';
+import { Button, CompletionMark, Heading, HeroCard, ScreenBody, SheetFrame } from '../ui';
 import { BenefitList, BENEFITS } from './BenefitList';
 import { NoBillingNotice } from './NoBillingNotice';
 import { PurchasePanel } from './PurchasePanel';
@@ -9,22 +10,32 @@ const DEFAULT_HEADLINE = 'Make every rep count';
 /** `feature` is the locked feature that the user asked for, if any. */
 export function Paywall({ isVisible, feature, status, onPurchasePending, onClose }) {
   const hasBilling = useHasBilling();
+  const isShortWindow = useIsShortWindow();
   const isPremium = status === 'active';
   const offerHeadline = BENEFITS[feature]?.headline ?? DEFAULT_HEADLINE;
+  const benefitsCard = (
+    <HeroCard paddingBottom="$md" gap="$sm">
+      <Heading level={3} variant={isShortWindow ? 'heading' : 'title'} aria-live="polite">
+        {isPremium ? 'Premium is unlocked' : offerHeadline}
+      </Heading>
+      <BenefitList leadingFeature={feature} />
+    </HeroCard>
+  );
   return (
-    <Sheet title="Upcurl Premium" isVisible={isVisible} onClose={onClose}>
-      {isPremium && <CompletionMark />}
-      <HeroCard paddingBottom="$md" gap="$sm">
-        <Heading level={3} variant="title" aria-live="polite">
-          {isPremium ? 'Premium is unlocked' : offerHeadline}
-        </Heading>
-        <BenefitList leadingFeature={feature} />
-      </HeroCard>
-      {!hasBilling && <NoBillingNotice />}
-      {hasBilling && !isPremium && (
-        <PurchasePanel status={status} onPurchasePending={onPurchasePending} />
+    <SheetFrame title="Upcurl Premium" isVisible={isVisible} onClose={onClose}>
+      {hasBilling && !isPremium ? (
+        <PurchasePanel
+          header={benefitsCard}
+          status={status}
+          onPurchasePending={onPurchasePending}
+        />
+      ) : (
+        <ScreenBody>
+          {isPremium && <CompletionMark />}
+          {benefitsCard}
+          {isPremium ? <Button label="Continue" onPress={onClose} /> : <NoBillingNotice />}
+        </ScreenBody>
       )}
-      {isPremium && <Button label="Continue" onPress={onClose} />}
-    </Sheet>
+    </SheetFrame>
   );
 }

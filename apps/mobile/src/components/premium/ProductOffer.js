@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { getSavingPercent } from '../../domain/premium/products';
 import { Button, ChoiceGroup, Text } from '../ui';
 
@@ -17,28 +15,29 @@ function toProductOption(product, _index, products) {
   };
 }
 
-/** The choice of `products`, the buy button and its renewal terms. `children` go above the button. */
-export function ProductOffer({ products, isBuying, disabled, onBuy, children }) {
-  const [selectedId, setSelectedId] = useState(null);
-  const product = products.find(({ id }) => id === selectedId) ?? products[0];
+export function ProductChoice({ products, selectedProduct, onSelect }) {
   return (
     <>
       <ChoiceGroup
         label="Subscription"
         options={products.map(toProductOption)}
-        value={product.id}
-        onChange={setSelectedId}
-      />
-      {children}
-      <Button
-        label={`Subscribe for ${formatPrice(product)}`}
-        isLoading={isBuying}
-        disabled={disabled}
-        onPress={() => onBuy(product.id)}
+        value={selectedProduct.id}
+        onChange={onSelect}
       />
       <Text variant="caption" textAlign="center">
-        Charged to your store account. Renews automatically at {formatPrice(product)} unless you
-        cancel in the store at least 24 hours before the {product.period} ends.
+        Charged to your store account. To stop it renewing, cancel in the store at least 24 hours
+        before the {selectedProduct.period} ends.
+      </Text>
+    </>
+  );
+}
+
+export function SubscribeButton({ product, ...buttonProps }) {
+  return (
+    <>
+      <Button label={`Subscribe for ${formatPrice(product)}`} {...buttonProps} />
+      <Text variant="caption" textAlign="center">
+        Renews automatically at {formatPrice(product)}.
       </Text>
     </>
   );

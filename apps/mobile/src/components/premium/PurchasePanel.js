@@ -1,10 +1,20 @@
+import { useState } from 'react';
+
 import { useBuyProduct, useProducts, useRestorePurchases } from '../../hooks/premium/usePurchases';
 import { LegalLinks } from '../legal/LegalLinks';
-import { Button, Column, LoadingState, Notice, QueryBoundary } from '../ui';
-import { ProductOffer } from './ProductOffer';
+import {
+  Button,
+  Column,
+  LoadingState,
+  Notice,
+  QueryBoundary,
+  ScreenBody,
+  ScreenFooter,
+} from '../ui';
+import { ProductChoice, SubscribeButton } from './ProductOffer';
 import { RestoreNotice } from './RestoreNotice';
 
-const LOADING_CARD_HEIGHTS = [76, 76, 56];
+const LOADING_CARD_HEIGHTS = [76, 76];
 
 const STATUS_MESSAGES = {
   pending:
@@ -29,14 +39,19 @@ function PurchaseNotice({ buyMutation, status }) {
   return message ? <Notice message={message} /> : null;
 }
 
-export function PurchasePanel({ status, onPurchasePending }) {
+/** The body and the pinned footer of the Paywall while it sells. */
+export function PurchasePanel({ header, status, onPurchasePending }) {
   const productsQuery = useProducts();
   const buyMutation = useBuyProduct({ onPurchasePending });
   const restoreMutation = useRestorePurchases();
+  const [selectedId, setSelectedId] = useState(null);
 
-  function handleBuy(productId) {
+  const products = productsQuery.data ?? [];
+  const selectedProduct = products.find(({ id }) => id === selectedId) ?? products[0];
+
+  function handleBuy() {
     restoreMutation.reset();
-    buyMutation.mutate(productId);
+    buyMutation.mutate(selectedProduct.id);
   }
 
   function handleRestore() {
@@ -45,35 +60,46 @@ export function PurchasePanel({ status, onPurchasePending }) {
   }
 
   return (
-    <Column gap="$md">
-      <QueryBoundary
-        queries={[productsQuery]}
-        errorMessage="The store couldn’t be reached. Check your connection."
-        loading={<LoadingState cardHeights={LOADING_CARD_HEIGHTS} />}
-      >
-        {(products) => (
-          <ProductOffer
-            products={products}
-            isBuying={buyMutation.isPending}
+    <>
+      <ScreenBody>
+        {header}
+        <QueryBoundary
+          queries={[productsQuery]}
+          errorMessage="The store couldn’t be reached. Check your connection."
+          loading={<LoadingState cardHeights={LOADING_CARD_HEIGHTS} />}
+        >
+          {() => (
+            <ProductChoice
+              products={products}
+              selectedProduct={selectedProduct}
+              onSelect={setSelectedId}
+            />
+          )}
+        </QueryBoundary>
+        <RestoreNotice restoreMutation={restoreMutation} />
+        <Column>
+          <Button
+            label="Restore purchases"
+            variant="plain"
+            isCompact
+            isLoading={restoreMutation.isPending}
+            disabled={buyMutation.isPending}
+            onPress={handleRestore}
+          />
+          <LegalLinks />
+        </Column>
+      </ScreenBody>
+      {selectedProduct && (
+        <ScreenFooter>
+          <PurchaseNotice buyMutation={buyMutation} status={status} />
+          <SubscribeButton
+            product={selectedProduct}
+            isLoading={buyMutation.isPending}
             disabled={restoreMutation.isPending}
-            onBuy={handleBuy}
-          >
-            <PurchaseNotice buyMutation={buyMutation} status={status} />
-          </ProductOffer>
-        )}
-      </QueryBoundary>
-      <RestoreNotice restoreMutation={restoreMutation} />
-      <Column>
-        <Button
-          label="Restore purchases"
-          variant="plain"
-          isCompact
-          isLoading={restoreMutation.isPending}
-          disabled={buyMutation.isPending}
-          onPress={handleRestore}
-        />
-        <LegalLinks />
-      </Column>
-    </Column>
+            onPress={handleBuy}
+          />
+        </ScreenFooter>
+      )}
+    </>
   );
 }

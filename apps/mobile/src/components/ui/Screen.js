@@ -29,6 +29,13 @@ export function ScreenBody({ scrolls = true, bottomPadding = '$xl', children }) 
   );
 }
 
+/** Actions pinned under a ScreenBody. */
+export const ScreenFooter = ({ children }) => (
+  <ContentColumn gap="$sm" paddingTop="$sm" paddingBottom="$lg">
+    {children}
+  </ContentColumn>
+);
+
 /** A screen above the tabs: a back header when it has a `title`, and a `footer` pinned above the keyboard. */
 export function Screen({ title, headerRight, onBack, footer, scrolls, children }) {
   return (
@@ -37,11 +44,7 @@ export function Screen({ title, headerRight, onBack, footer, scrolls, children }
       <SafeAreaCanvas>
         {title ? <ScreenHeader title={title} right={headerRight} onBack={onBack} /> : null}
         <ScreenBody scrolls={scrolls}>{children}</ScreenBody>
-        {footer && (
-          <ContentColumn gap="$sm" paddingTop="$sm" paddingBottom="$lg">
-            {footer}
-          </ContentColumn>
-        )}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </SafeAreaCanvas>
     </KeyboardAvoidingView>
   );

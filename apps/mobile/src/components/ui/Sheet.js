@@ -7,13 +7,13 @@ import { ContentColumn, Row } from './Layout';
 import { ScreenBody } from './Screen';
 import { Heading } from './Text';
 
-/** A modal that rises from the bottom. With `scrolls={false}` it takes the full height, for a list. */
-export function Sheet({ title, scrolls = true, onClose, children, ...modalProps }) {
+/** A modal that rises from the bottom. `children` are a ScreenBody and, if any, a ScreenFooter. */
+export function SheetFrame({ title, isFullHeight = false, onClose, children, ...modalProps }) {
   const insets = useSafeAreaInsets();
   return (
     <BaseModal label={title} justifyContent="flex-end" onClose={onClose} {...modalProps}>
       <ContentColumn
-        flexGrow={scrolls ? 0 : 1}
+        flexGrow={isFullHeight ? 1 : 0}
         flexShrink={1}
         paddingHorizontal={0}
         paddingBottom={insets.bottom}
@@ -25,8 +25,17 @@ export function Sheet({ title, scrolls = true, onClose, children, ...modalProps 
           <Heading flex={1}>{title}</Heading>
           <IconButton label="Close" icon={X} onPress={onClose} />
         </Row>
-        <ScreenBody scrolls={scrolls}>{children}</ScreenBody>
+        {children}
       </ContentColumn>
     </BaseModal>
+  );
+}
+
+/** A sheet without a footer. With `scrolls={false}` it takes the full height, for a list. */
+export function Sheet({ scrolls = true, children, ...frameProps }) {
+  return (
+    <SheetFrame isFullHeight={!scrolls} {...frameProps}>
+      <ScreenBody scrolls={scrolls}>{children}</ScreenBody>
+    </SheetFrame>
   );
 }
