@@ -26,16 +26,21 @@ test('a backup restores workouts, plan and profile on a new device', async ({ br
 
   const context = await browser.newContext();
   const errorMessages = await prepareContext(context);
+  await context.grantPermissions([]);
   await context.clock.install({ time: NOW });
   const newDevice = new BackupPage(await context.newPage());
-  await newDevice.open({ path: '/settings' });
-  await newDevice.importFile(buffer);
+  await newDevice.page.goto('/');
+  await newDevice.importFile(buffer, 'Restore a backup');
 
   await expect(
     newDevice.getText('Added 2 workouts. Restored your plan and profile.'),
   ).toBeVisible();
-  await expect(newDevice.getText('Marta').last()).toBeVisible();
-  await newDevice.getButton('Back').click();
+  await newDevice.getButton('Continue').click();
+  await expect(newDevice.getHeading('Where do you train?')).toBeVisible();
+  await newDevice.getButton('Continue').click();
+  await newDevice.getButton('I’m ready').click();
+  await expect(newDevice.getHeading('Good evening, Marta')).toBeVisible();
+  await expect(newDevice.getText('Week 1 · Day 4')).toBeVisible();
   await expect(newDevice.streak).toHaveText('2');
   expect(errorMessages).toEqual([]);
   await context.close();
@@ -45,7 +50,7 @@ test('a backup with another plan in progress asks which plan to keep', async ({ 
   const { buffer } = await backup.exportFile('Export backup');
   const plan = { ...buildPlan({ week: 3 }), id: '0b9d7c52-1e0f-4a38-9c64-7d5e2f8a1b30' };
   await backup.importFile(JSON.stringify({ ...JSON.parse(buffer), plan }));
-  await expect(app.dialog).toContainText('week 3, workout 1');
+  await expect(app.dialog).toContainText('week 3, day 1');
   await app.answerDialog('Use the backup’s plan');
   await expect(app.getText('Restored your plan. 2 workouts were already here.')).toBeVisible();
 });

@@ -9,9 +9,9 @@ export class BackupPage extends AppPage {
     return captureDownload(this.page.getByRole('button', { name }));
   }
 
-  async importFile(contents) {
+  async importFile(contents, buttonName = 'Import backup') {
     const fileChooserPromise = this.page.waitForEvent('filechooser');
-    await this.page.getByRole('button', { name: 'Import backup' }).click();
+    await this.page.getByRole('button', { name: buttonName }).click();
     const fileChooser = await fileChooserPromise;
     await fileChooser.setFiles({
       name: 'backup.json',

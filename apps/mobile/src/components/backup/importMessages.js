@@ -55,7 +55,7 @@ export function describeImportResult(result) {
     .join(' ');
 }
 
-const describePlan = ({ week, day }) => `week ${week}, workout ${day}`;
+const describePlan = ({ week, day }) => `week ${week}, day ${day}`;
 
 export const getPlanConflictPrompt = ({ localPlan, backupPlan }) => ({
   title: 'Which plan do you want?',

@@ -17,7 +17,7 @@ const POINTS = [
   {
     icon: ShieldCheck,
     title: 'Private by design',
-    text: 'The picture never leaves this device, and nothing is recorded unless you ask.',
+    text: 'The picture never leaves this phone, and nothing is recorded unless you ask.',
   },
   { icon: Pointer, title: 'Your choice', text: 'Without the camera, you can count by tapping.' },
 ];
@@ -39,7 +39,7 @@ export function CameraStep({ step, onNext }) {
       footer={
         <>
           <Text variant="caption" textAlign="center">
-            Your device will ask you next.
+            Your phone will ask you next.
           </Text>
           <Button
             label="Continue"

@@ -38,7 +38,7 @@ const renderJoint = (joint) => <Circle key={joint.cx} r={4.5} fill={colors.flame
 /** A sit-up as the camera sees it. It fills the free height of its parent. */
 export function SitUpIllustration() {
   return (
-    <HeroCard aria-hidden flexGrow={1} minHeight={150} maxHeight={340}>
+    <HeroCard aria-hidden flexGrow={1} minHeight={140} maxHeight={340}>
       <Column position="absolute" top="$sm" right="$sm" bottom="$sm" left="$sm">
         <Svg width="100%" height="100%" viewBox="0 0 320 244">
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">

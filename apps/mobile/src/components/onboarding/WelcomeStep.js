@@ -1,3 +1,4 @@
+import { RestoreBackupButton } from '../backup/RestoreBackupButton';
 import { Button, Column, Entrance, Heading, Logo, Row, Screen, Text } from '../ui';
 import { SitUpIllustration } from './SitUpIllustration';
 
@@ -6,10 +7,11 @@ export function WelcomeStep({ onNext }) {
     <Screen
       footer={
         <>
-          <Button label="Get started" onPress={onNext} />
           <Text variant="caption" textAlign="center">
             Free to try. No account needed.
           </Text>
+          <Button label="Get started" onPress={onNext} />
+          <RestoreBackupButton onRestored={onNext} />
         </>
       }
     >

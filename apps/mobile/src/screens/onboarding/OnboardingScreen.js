@@ -6,6 +6,7 @@ import { CountryStep } from '../../components/onboarding/CountryStep';
 import { SafetyStep } from '../../components/onboarding/SafetyStep';
 import { WelcomeStep } from '../../components/onboarding/WelcomeStep';
 import { useAndroidBackButton } from '../../hooks/app/useAndroidBackButton';
+import { usePlan } from '../../hooks/plan/usePlan';
 import { useUpdateSettings } from '../../hooks/profile/useSettings';
 
 const STEP_NAMES = ['welcome', 'camera', 'country', 'safety'];
@@ -15,16 +16,18 @@ const QUESTION_COUNT = STEP_NAMES.length - 1;
 export function OnboardingScreen() {
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
+  const { data: restoredPlan } = usePlan();
   const [stepIndex, setStepIndex] = useState(0);
 
   const handleNext = () => setStepIndex(stepIndex + 1);
   const handleBack = () => setStepIndex(stepIndex - 1);
 
+  function handleOnboarded() {
+    if (!restoredPlan) navigation.navigate('Assessment');
+  }
+
   function handleFinish() {
-    updateSettings.mutate(
-      { hasOnboarded: true },
-      { onSuccess: () => navigation.navigate('Assessment') },
-    );
+    updateSettings.mutate({ hasOnboarded: true }, { onSuccess: handleOnboarded });
   }
 
   useAndroidBackButton(stepIndex > 0 ? handleBack : null);
