@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTabBarLayout } from '../../hooks/app/useTabBarLayout';
 import { Column, ContentColumn, Heading, IconButton, Logo, Row, ScreenBody } from '../ui';
 import { StreakButton } from './StreakButton';
+import { TabBarScrim } from './TabBarScrim';
 
 /**
  * A tab's frame: the fixed header, then a large `title`. With `scrolls={false}` the child list pads its
@@ -42,6 +43,7 @@ export function TabScreen({ title, titleAction, scrolls, children }) {
         ) : null}
         {children}
       </ScreenBody>
+      <TabBarScrim />
     </Column>
   );
 }
