@@ -6,7 +6,7 @@ import { Card, ListRow, Text } from '../ui';
 
 export function NewBestList({ newBests }) {
   return (
-    <Card variant="list" role="group" aria-label="New records">
+    <Card variant="list" role="group" aria-label="New personal bests">
       {newBests.map(({ kind, label, valueText, previousValue }) => (
         <ListRow
           key={kind}

@@ -43,7 +43,7 @@ function DraftSummary({ draft, navigation }) {
   );
   return (
     <Screen title="Summary" footer={footer}>
-      <CompletionHeader session={session} hasNewBest={newBests.length > 0} />
+      <CompletionHeader session={session} newBests={newBests} />
       {newBests.length > 0 && (
         <Entrance index={1}>
           <NewBestList newBests={newBests} />
