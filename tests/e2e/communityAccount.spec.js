@@ -44,7 +44,7 @@ test('sign-up uploads the best camera-counted result under the public name', asy
   await expect(app.getText('Use at least 3 characters.')).toBeVisible();
   await expectAccessible(page);
 
-  await app.submitForm({ 'Public name': 'Ana Lind' }, 'Create account');
+  await app.submitForm({ 'Display name': 'Ana Lind' }, 'Create account');
 
   await expect(app.ownRank).toHaveAccessibleName(/31 reps/);
   const { uid } = await auth.getUserByEmail(email);

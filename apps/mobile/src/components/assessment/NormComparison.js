@@ -42,7 +42,7 @@ export function NormComparison({ maxReps, normGroup, onChange }) {
       />
       <Sheet title={TITLE} isVisible={isSheetVisible} onClose={handleClose}>
         <Text color="$textSecondary">
-          Your answers stay on this device. The norms cover adults only.
+          Your answers stay on this phone. The norms cover adults only.
         </Text>
         <Section title="Sex">
           <PillGroup

@@ -8,7 +8,7 @@ import { Button, Column, ContentColumn, EmptyState, Text } from '../ui';
 const FAILURES = {
   denied: {
     title: 'Camera access is off',
-    message: 'Upcurl needs the camera to count your sit-ups. Nothing it sees leaves this device.',
+    message: 'Upcurl needs the camera to count your sit-ups. Nothing it sees leaves this phone.',
   },
   missing: { title: 'No camera found', message: 'Switch to another camera, or count by tapping.' },
   busy: {

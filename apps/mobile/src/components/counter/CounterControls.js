@@ -42,7 +42,7 @@ export function CounterControls({ counter, onEnd }) {
       {phase === 'rest' && (
         <>
           <WideButton
-            label={`+${REST_EXTENSION_SEC}s`}
+            label={`+${REST_EXTENSION_SEC} s`}
             aria-label={`Add ${REST_EXTENSION_SEC} seconds of rest`}
             onPress={createHandler('extendRest')}
           />

@@ -9,6 +9,10 @@ function describeSet({ setNumber, setCount, totalReps }, race) {
   return setCount > 1 ? `Set ${setNumber} of ${setCount} · ${totalReps} total` : 'Reps';
 }
 
+// A pause between sets shows a count of 0, which must not look like lost reps.
+const describePause = ({ setReps, totalReps }) =>
+  totalReps > setReps ? `Paused · ${totalReps} total` : 'Paused';
+
 function getReadout(view, race) {
   const { phase, remainingSec, setReps } = view;
   const count = { name: 'Rep count', text: String(setReps) };
@@ -28,7 +32,7 @@ function getReadout(view, race) {
         color: '$success',
       };
     case 'paused':
-      return { ...count, caption: 'Paused', color: '$textMuted' };
+      return { ...count, caption: describePause(view), color: '$textMuted' };
     case 'finished':
       return { ...count, caption: 'Done', text: String(view.totalReps), color: '$text' };
     default:

@@ -1,7 +1,6 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-
 import { useCustomWorkout } from '../../hooks/creator/useCustomWorkouts';
-import { EmptyState, QueryBoundary, Screen } from '../ui';
+import { QueryBoundary, Screen } from '../ui';
+import { WorkoutNotFoundState } from '../workouts/WorkoutNotFoundState';
 
 /** Calls `children` with the saved workout, or shows a screen for its loading, error or missing state. */
 export function CustomWorkoutBoundary({ title, workoutId, children }) {
@@ -10,13 +9,7 @@ export function CustomWorkoutBoundary({ title, workoutId, children }) {
   return (
     <Screen title={title}>
       <QueryBoundary queries={[workoutQuery]} errorMessage="This workout couldn’t be read.">
-        {() => (
-          <EmptyState
-            icon={SearchX}
-            title="This workout was deleted"
-            message="Go back to choose another."
-          />
-        )}
+        {() => <WorkoutNotFoundState />}
       </QueryBoundary>
     </Screen>
   );

@@ -5,7 +5,7 @@ export function describeMissingPlan(pendingTest) {
   if (!pendingTest) {
     return {
       title: 'Get your plan',
-      message: 'A one-minute test sizes every workout to you.',
+      message: 'A 60-second test sizes every workout to you.',
       actionLabel: 'Take the assessment',
     };
   }

@@ -20,7 +20,7 @@ const CARD_STYLE = {
 export function ShareCard({ ref, session, width }) {
   const details = [
     formatDuration(session.durationSec),
-    session.verified ? 'Counted by camera' : 'Counted by hand',
+    session.verified ? 'Counted by camera' : 'Counted by tapping',
   ];
   return (
     <View

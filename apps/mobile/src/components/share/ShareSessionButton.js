@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useShareSessionCard } from '../../hooks/sessions/useShareSessionCard';
@@ -11,9 +11,9 @@ const MAX_CARD_WIDTH = 360;
 
 function SharePreview({ session }) {
   const cardRef = useRef(null);
-  const frame = useSafeAreaFrame();
+  const { width: windowWidth } = useWindowDimensions();
   const shareCard = useShareSessionCard(cardRef, session);
-  const cardWidth = Math.min(MAX_CARD_WIDTH, frame.width - 2 * spacing.gutter);
+  const cardWidth = Math.min(MAX_CARD_WIDTH, windowWidth - 2 * spacing.gutter);
   return (
     <>
       <Column alignSelf="center" overflow="hidden" borderRadius="$panel">

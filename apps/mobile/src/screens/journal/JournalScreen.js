@@ -43,10 +43,10 @@ export function JournalScreen({ navigation }) {
             <EmptyState
               icon={Images}
               title="No photos or clips yet"
-              message="Record a clip while you train, or take a photo when you finish. They stay on this device."
+              message="Record a clip while you train, or take a photo when you finish. They stay on this phone."
             >
               <Button
-                label="Choose a workout"
+                label="Start a workout"
                 onPress={() => navigation.navigate('WorkoutPicker')}
               />
             </EmptyState>

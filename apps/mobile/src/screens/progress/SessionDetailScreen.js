@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
 import { DeleteSessionButton } from '../../components/history/DeleteSessionButton';
@@ -7,18 +5,12 @@ import { SessionBadges } from '../../components/history/SessionBadges';
 import { SessionMedia } from '../../components/journal/SessionMedia';
 import { ShareSessionButton } from '../../components/share/ShareSessionButton';
 import { SessionReport } from '../../components/summary/SessionReport';
-import {
-  Button,
-  Column,
-  EmptyState,
-  Heading,
-  QueryBoundary,
-  Screen,
-  Text,
-} from '../../components/ui';
+import { Column, Heading, QueryBoundary, Screen, Text } from '../../components/ui';
+import { WorkoutNotFoundState } from '../../components/workouts/WorkoutNotFoundState';
 import { formatDayAs } from '../../domain/progress/calendarDay';
 import { getWorkoutName } from '../../domain/workouts/workout';
 import { useSession } from '../../hooks/sessions/useSessions';
+import { formatTime } from '../../utils/formatTimestamp';
 
 function SessionDetail({ session }) {
   return (
@@ -26,7 +18,7 @@ function SessionDetail({ session }) {
       <Column gap="$xs">
         <Heading variant="title">{getWorkoutName(session)}</Heading>
         <Text color="$textSecondary">
-          {formatDayAs(session.day, 'EEE d MMM yyyy')} · {format(session.startedAt, 'p')}
+          {formatDayAs(session.day, 'EEE d MMM yyyy')} · {formatTime(session.startedAt)}
         </Text>
       </Column>
       <SessionBadges session={session} />
@@ -50,11 +42,7 @@ export function SessionDetailScreen({ navigation, route }) {
   const deleteButton = sessionQuery.data && (
     <DeleteSessionButton session={sessionQuery.data} onDeleted={handleDeleted} />
   );
-  const notFoundState = !isDeleted && (
-    <EmptyState icon={SearchX} title="Workout not found" message="It may have been deleted.">
-      <Button label="Go back" onPress={() => navigation.goBack()} />
-    </EmptyState>
-  );
+  const notFoundState = !isDeleted && <WorkoutNotFoundState />;
   return (
     <Screen title="Workout" headerRight={deleteButton}>
       <QueryBoundary queries={[sessionQuery]} errorMessage="This workout couldn’t be read.">

@@ -42,7 +42,7 @@ export function SignUpForm({ email, onChangeMode }) {
       <FormTextField
         control={control}
         name="displayName"
-        label="Public name"
+        label="Display name"
         hint="Shown on leaderboards with your country, level and results."
         autoComplete="off"
         autoCapitalize="words"

@@ -2,8 +2,8 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { memo } from 'react';
 
 import { colors, spacing } from '../../../config/theme';
+import { formatShortTimestamp } from '../../../utils/formatTimestamp';
 import { Row, Text, Touchable } from '../../ui';
-import { formatShortTimestamp } from '../formatTimestamp';
 
 const BUBBLE_STYLE = { maxWidth: '85%', marginVertical: spacing.xs };
 const BUBBLE_SURFACE = {

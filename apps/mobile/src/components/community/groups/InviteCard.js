@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 
 import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useCurrentMinute } from '../../../hooks/community/useCurrentMinute';
@@ -60,7 +60,7 @@ export function InviteCard({ group, isOwner }) {
         {!hasExpired && (
           <Button
             label="Share invite"
-            icon={Share2}
+            icon={Share}
             isCompact
             style={ACTION_STYLE}
             onPress={shareInvite}

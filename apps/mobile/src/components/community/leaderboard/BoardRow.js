@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { spacing } from '../../../config/theme';
 import { MAX_EXACT_RANK } from '../../../domain/community/boards';
 import { getCountryFlag, getCountryName } from '../../../domain/profile/countries';
 import { LEVEL_NAMES } from '../../../domain/profile/profile';
@@ -10,6 +11,7 @@ import { CheerButton } from '../CheerButton';
 
 const RANK_SIZE = 28;
 const MIN_WIDTH_FOR_AVATAR = 360;
+const SUMMARY_STYLE = { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md };
 const PODIUM_COLORS = { 1: '$gold', 2: '$silver', 3: '$bronze' };
 
 const formatRank = (rank) =>
@@ -37,12 +39,11 @@ export function EntrySummary({ name, rank, displayName, country, level, value })
   const { width, fontScale } = useWindowDimensions();
   const details = [formatCount(value, 'rep'), getCountryName(country), LEVEL_NAMES[level]];
   return (
-    <Row
+    <View
       accessible
       role="group"
       aria-label={`Rank ${formatRank(rank)}: ${name}, ${details.join(', ')}`}
-      flex={1}
-      gap="$md"
+      style={SUMMARY_STYLE}
     >
       <RankMark rank={rank} />
       {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={displayName} size={36} />}
@@ -60,7 +61,7 @@ export function EntrySummary({ name, rank, displayName, country, level, value })
       <Text variant="heading" fontFamily="$bold">
         {formatNumber(value)}
       </Text>
-    </Row>
+    </View>
   );
 }
 

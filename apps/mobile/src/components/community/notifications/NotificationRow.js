@@ -5,9 +5,9 @@ import { colors } from '../../../config/theme';
 import { METRIC_NAMES } from '../../../domain/community/boards';
 import { getMemberName } from '../../../domain/community/members';
 import { formatCount } from '../../../utils/format';
+import { formatShortTimestamp } from '../../../utils/formatTimestamp';
 import { Card, Column, ListRow } from '../../ui';
 import { CheerButton } from '../CheerButton';
-import { formatShortTimestamp } from '../formatTimestamp';
 
 const BOARD_NAMES = { week: 'Weekly', month: 'Monthly', all: 'All time' };
 const KINDS = {
