@@ -27,8 +27,12 @@ export class AppPage {
     return this.page.getByText(text).filter({ visible: true });
   }
 
+  getTab(name) {
+    return this.page.getByRole('tab', { name });
+  }
+
   openTab(name) {
-    return this.page.getByRole('tab', { name }).click();
+    return this.getTab(name).click();
   }
 
   answerDialog(buttonName) {
