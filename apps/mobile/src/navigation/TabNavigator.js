@@ -6,13 +6,15 @@ import Users from 'lucide-react-native/icons/users';
 
 import { AppErrorBoundary } from '../components/app/AppErrorBoundary';
 import { useUnreadCount } from '../hooks/community/useNotifications';
-import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { JournalScreen } from '../screens/journal/JournalScreen';
-import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
+
+// Required on first use, so that start-up evaluates only Home.
+const getProgressScreen = () => require('../screens/progress/ProgressScreen').ProgressScreen;
+const getJournalScreen = () => require('../screens/journal/JournalScreen').JournalScreen;
+const getCommunityScreen = () => require('../screens/community/CommunityScreen').CommunityScreen;
 
 const renderTabBar = (props) => <TabBar {...props} />;
 const renderScreenLayout = ({ children }) => <AppErrorBoundary>{children}</AppErrorBoundary>;
@@ -26,11 +28,15 @@ export function TabNavigator() {
       screenOptions={({ route }) => ({ headerShown: false, title: route.name })}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={{ tabBarIcon: House }} />
-      <Tab.Screen name="Progress" component={ProgressScreen} options={{ tabBarIcon: ChartLine }} />
-      <Tab.Screen name="Journal" component={JournalScreen} options={{ tabBarIcon: Images }} />
+      <Tab.Screen
+        name="Progress"
+        getComponent={getProgressScreen}
+        options={{ tabBarIcon: ChartLine }}
+      />
+      <Tab.Screen name="Journal" getComponent={getJournalScreen} options={{ tabBarIcon: Images }} />
       <Tab.Screen
         name="Community"
-        component={CommunityScreen}
+        getComponent={getCommunityScreen}
         options={{ tabBarIcon: Users, tabBarBadge: unreadCount }}
       />
     </Tab.Navigator>

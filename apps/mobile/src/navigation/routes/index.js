@@ -10,6 +10,8 @@ import { workoutRoutes } from './workoutRoutes';
  * - `path`: its URL.
  * - `isTransient`: a link or a reload to `path` opens Home instead.
  * - `allowsLandscape`: the screen rotates with the phone.
+ *
+ * With `getComponent`, start-up evaluates neither a screen nor the libraries that only it uses.
  */
 export const stackRoutes = [
   ...workoutRoutes,

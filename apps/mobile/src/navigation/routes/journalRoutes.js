@@ -1,5 +1,7 @@
-import { MediaViewerScreen } from '../../screens/journal/MediaViewerScreen';
-
 export const journalRoutes = [
-  { name: 'MediaViewer', path: 'journal/:mediaId', component: MediaViewerScreen },
+  {
+    name: 'MediaViewer',
+    path: 'journal/:mediaId',
+    getComponent: () => require('../../screens/journal/MediaViewerScreen').MediaViewerScreen,
+  },
 ];

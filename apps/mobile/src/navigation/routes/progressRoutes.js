@@ -1,7 +1,12 @@
-import { HistoryScreen } from '../../screens/progress/HistoryScreen';
-import { SessionDetailScreen } from '../../screens/progress/SessionDetailScreen';
-
 export const progressRoutes = [
-  { name: 'History', path: 'history', component: HistoryScreen },
-  { name: 'SessionDetail', path: 'history/:sessionId', component: SessionDetailScreen },
+  {
+    name: 'History',
+    path: 'history',
+    getComponent: () => require('../../screens/progress/HistoryScreen').HistoryScreen,
+  },
+  {
+    name: 'SessionDetail',
+    path: 'history/:sessionId',
+    getComponent: () => require('../../screens/progress/SessionDetailScreen').SessionDetailScreen,
+  },
 ];

@@ -1,21 +1,38 @@
-import { CustomWorkoutScreen } from '../../screens/creator/CustomWorkoutScreen';
-import { WorkoutCreatorScreen } from '../../screens/creator/WorkoutCreatorScreen';
-import { EditProfileScreen } from '../../screens/settings/EditProfileScreen';
-import { PrivacyScreen, TermsScreen } from '../../screens/settings/LegalScreens';
-import { LicensesScreen } from '../../screens/settings/LicensesScreen';
-import { SettingsScreen } from '../../screens/settings/SettingsScreen';
-
 export const settingsRoutes = [
-  { name: 'Settings', path: 'settings', component: SettingsScreen },
-  { name: 'EditProfile', path: 'settings/profile', component: EditProfileScreen },
-  { name: 'Privacy', path: 'privacy', component: PrivacyScreen },
-  { name: 'Terms', path: 'terms', component: TermsScreen },
-  { name: 'Licenses', path: 'licenses', component: LicensesScreen },
-  { name: 'CustomWorkout', path: 'custom-workouts/:workoutId', component: CustomWorkoutScreen },
+  {
+    name: 'Settings',
+    path: 'settings',
+    getComponent: () => require('../../screens/settings/SettingsScreen').SettingsScreen,
+  },
+  {
+    name: 'EditProfile',
+    path: 'settings/profile',
+    getComponent: () => require('../../screens/settings/EditProfileScreen').EditProfileScreen,
+  },
+  {
+    name: 'Privacy',
+    path: 'privacy',
+    getComponent: () => require('../../screens/settings/LegalScreens').PrivacyScreen,
+  },
+  {
+    name: 'Terms',
+    path: 'terms',
+    getComponent: () => require('../../screens/settings/LegalScreens').TermsScreen,
+  },
+  {
+    name: 'Licenses',
+    path: 'licenses',
+    getComponent: () => require('../../screens/settings/LicensesScreen').LicensesScreen,
+  },
+  {
+    name: 'CustomWorkout',
+    path: 'custom-workouts/:workoutId',
+    getComponent: () => require('../../screens/creator/CustomWorkoutScreen').CustomWorkoutScreen,
+  },
   {
     name: 'WorkoutCreator',
     path: 'creator',
-    component: WorkoutCreatorScreen,
+    getComponent: () => require('../../screens/creator/WorkoutCreatorScreen').WorkoutCreatorScreen,
     // The drag handles lie inside the edge zone of the iOS back swipe.
     options: { gestureEnabled: false },
   },

@@ -1,11 +1,23 @@
-import { AssessmentResultScreen } from '../../screens/training/AssessmentResultScreen';
-import { AssessmentScreen } from '../../screens/training/AssessmentScreen';
-import { PlanScreen } from '../../screens/training/PlanScreen';
-import { WorkoutPickerScreen } from '../../screens/training/WorkoutPickerScreen';
-
 export const trainingRoutes = [
-  { name: 'Assessment', path: 'assessment', component: AssessmentScreen },
-  { name: 'AssessmentResult', path: 'assessment/:sessionId', component: AssessmentResultScreen },
-  { name: 'Plan', path: 'plan', component: PlanScreen },
-  { name: 'WorkoutPicker', path: 'workouts', component: WorkoutPickerScreen },
+  {
+    name: 'Assessment',
+    path: 'assessment',
+    getComponent: () => require('../../screens/training/AssessmentScreen').AssessmentScreen,
+  },
+  {
+    name: 'AssessmentResult',
+    path: 'assessment/:sessionId',
+    getComponent: () =>
+      require('../../screens/training/AssessmentResultScreen').AssessmentResultScreen,
+  },
+  {
+    name: 'Plan',
+    path: 'plan',
+    getComponent: () => require('../../screens/training/PlanScreen').PlanScreen,
+  },
+  {
+    name: 'WorkoutPicker',
+    path: 'workouts',
+    getComponent: () => require('../../screens/training/WorkoutPickerScreen').WorkoutPickerScreen,
+  },
 ];
