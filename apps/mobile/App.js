@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 
 import { AppProviders } from './src/components/app/AppProviders';
 import { BackgroundTasks } from './src/components/app/BackgroundTasks';
+import { HomePrefetch } from './src/components/app/HomePrefetch';
 import { fontAssets } from './src/config/fonts';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
@@ -17,12 +18,11 @@ export function App({ dependencies }) {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
-  if (!isReady) return null;
   return (
     <AppProviders dependencies={dependencies}>
       <StatusBar style="light" />
-      <RootNavigator />
-      <BackgroundTasks />
+      {isReady ? <RootNavigator /> : <HomePrefetch />}
+      {isReady && <BackgroundTasks />}
     </AppProviders>
   );
 }
