@@ -1,4 +1,5 @@
-import { defaultConfig } from '@tamagui/config/v5';
+// v4 ships its themes ready-made. v5 generates them on import, which delays start-up.
+import { defaultConfig } from '@tamagui/config/v4';
 import { createFont, createTamagui } from '@tamagui/core';
 import mapValues from 'lodash/mapValues';
 
