@@ -57,11 +57,10 @@ export class LocalMediaStore {
     });
   }
 
-  uri(id) {
-    return this.#mutex.runExclusive(async () => {
-      const item = await this.#index.findItem(id);
-      return item ? this.#fileStorage.getFileUri(item.localUri) : null;
-    });
+  async uri(id) {
+    const item = await this.#mutex.runExclusive(() => this.#index.findItem(id));
+    // Outside the mutex, so that a grid reads its files in parallel.
+    return item ? this.#fileStorage.getFileUri(item.localUri) : null;
   }
 
   async #addItem(item, sourceUri) {

@@ -1,9 +1,10 @@
 import { mediaItemSchema } from '@upcurl/mobile/src/domain/journal/mediaItem';
 import { recordStore } from '@upcurl/mobile/src/services/storage/recordStore';
+import { z } from 'zod';
 
 import { MEDIA_PAGE_PREFIX, MEDIA_PAGE_SIZE } from './mediaKeys';
 
-const pageSchema = mediaItemSchema.array();
+const pageSchema = z.compile(mediaItemSchema.array());
 
 /** The MediaItem records, in pages of bounded size. Calls must not overlap. */
 export class MediaIndex {
