@@ -26,7 +26,7 @@ const PeriodDetails = memo(function PeriodDetails({ report, summaries, today }) 
 });
 
 /** The period switch and everything that follows it. */
-export function PeriodOverview({ summaries }) {
+export const PeriodOverview = memo(function PeriodOverview({ summaries }) {
   const today = useToday();
   const selection = usePeriodSelection(summaries, today);
   const { period } = selection;
@@ -50,4 +50,4 @@ export function PeriodOverview({ summaries }) {
       )}
     </>
   );
-}
+});

@@ -6,6 +6,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
+import { memo } from 'react';
 
 import { colors } from '../../config/theme';
 import { getPersonalBests } from '../../domain/progress/personalBests';
@@ -22,7 +23,7 @@ const BEST_ICONS = {
   streak: Flame,
 };
 
-export function PersonalBests({ summaries }) {
+export const PersonalBests = memo(function PersonalBests({ summaries }) {
   const navigation = useNavigation();
   const today = useToday();
   const bests = getPersonalBests(summaries);
@@ -48,4 +49,4 @@ export function PersonalBests({ summaries }) {
       </Card>
     </Section>
   );
-}
+});

@@ -1,4 +1,5 @@
 import Pointer from 'lucide-react-native/icons/pointer';
+import { memo } from 'react';
 
 import { isMaxTest } from '../../domain/workouts/workout';
 import { useCountUp } from '../../hooks/workouts/useCountUp';
@@ -28,7 +29,7 @@ const listFigures = ({ totalReps, sets, durationSec, bestPaceRpm, romScore }) =>
 ];
 
 /** The figures, rep chart and sets of a whole session. With `countsUp` the figures rise from 0. */
-export function SessionReport({ session, countsUp = false }) {
+export const SessionReport = memo(function SessionReport({ session, countsUp = false }) {
   const { sets, reps } = session;
   const hasSetDetails = sets.length > 1 || sets.some(({ targetReps }) => targetReps !== null);
   return (
@@ -51,4 +52,4 @@ export function SessionReport({ session, countsUp = false }) {
       {hasSetDetails && <SetList sets={sets} />}
     </Column>
   );
-}
+});

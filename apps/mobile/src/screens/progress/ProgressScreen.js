@@ -1,5 +1,6 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import List from 'lucide-react-native/icons/list';
+import { useDeferredValue } from 'react';
 
 import { TabScreen } from '../../components/app/TabScreen';
 import { NoWorkoutsState } from '../../components/history/NoWorkoutsState';
@@ -10,6 +11,19 @@ import { spacing } from '../../config/theme';
 import { useSessionSummaries } from '../../hooks/sessions/useSessions';
 
 const CONTENT_STYLE = { gap: spacing.md };
+
+function ProgressContent({ summaries }) {
+  // Sessions change only while another screen covers this one, and that screen renders first.
+  const overviewSummaries = useDeferredValue(summaries);
+  // The bests start off screen, so the first chart does not wait for them.
+  const bestsSummaries = useDeferredValue(summaries, null);
+  return (
+    <Entrance style={CONTENT_STYLE}>
+      <PeriodOverview summaries={overviewSummaries} />
+      {bestsSummaries && <PersonalBests summaries={bestsSummaries} />}
+    </Entrance>
+  );
+}
 
 export function ProgressScreen({ navigation }) {
   const summariesQuery = useSessionSummaries();
@@ -32,10 +46,7 @@ export function ProgressScreen({ navigation }) {
               message="Save your first workout to see charts, streaks and personal bests."
             />
           ) : (
-            <Entrance style={CONTENT_STYLE}>
-              <PeriodOverview summaries={summaries} />
-              <PersonalBests summaries={summaries} />
-            </Entrance>
+            <ProgressContent summaries={summaries} />
           )
         }
       </QueryBoundary>
