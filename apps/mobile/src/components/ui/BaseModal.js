@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Pressable, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,8 @@ import { colors, motion, spacing } from '../../config/theme';
 
 const MODAL_STYLE = { margin: 0 };
 const BACKDROP_STYLE = { flex: 1, backgroundColor: colors.scrim };
+// At onModalHide iOS has yet to dismiss the modal, and would refuse to present the next one.
+const HIDDEN_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 // The default backdrop is a TouchableWithoutFeedback, for which React 19 logs an error in a browser.
 const Backdrop = ({ onPress }) => (
@@ -35,7 +37,8 @@ export function BaseModal({ label, justifyContent, onClose, onHidden, children, 
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onAccessibilityEscape={onClose}
+      {...{ [HIDDEN_EVENT_NAME]: onHidden }}
       {...modalProps}
     >
       <KeyboardAvoidingView
