@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 
 import { colors } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -13,6 +14,7 @@ export function Notice({
   action,
 }) {
   const color = isError ? colors.error : colors.textSecondary;
+  useAnnouncement(message);
   return (
     <Row
       role={isError ? 'alert' : 'status'}

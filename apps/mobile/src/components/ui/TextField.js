@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
 
 import { colors, fontFamilies, radii, sizes, spacing } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -17,11 +18,14 @@ const INPUT_STYLE = {
   fontSize: 16,
 };
 
-export const ErrorText = ({ children }) => (
-  <Text role="alert" aria-live="polite" variant="caption" color="$error">
-    {children}
-  </Text>
-);
+export function ErrorText({ children: message }) {
+  useAnnouncement(message);
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" color="$error">
+      {message}
+    </Text>
+  );
+}
 
 /** The input of a TextField, for a layout that shows the label and the error elsewhere. */
 export function TextBox({ label, isInvalid, style, onBlur, ...inputProps }) {
