@@ -126,6 +126,10 @@ describe('movements that are no attempt', () => {
     expect(attempts).toEqual([]);
   });
 
+  test('reps that never return to the floor', () => {
+    expect(countLandmarks(repeatFrom(raiseTorso(40), SITTING)).attempts).toEqual([]);
+  });
+
   test('sitting up for a break and lying down again', () => {
     const routine = [
       createHold(1000),

@@ -48,6 +48,12 @@ test('a rep that spans a long dropout is no attempt', () => {
   expect(countLandmarks(routine, { distort }).attempts).toEqual([]);
 });
 
+test('a movement in which most poses are unusable is no attempt', () => {
+  const distort = (landmarks, timeMs) => (timeMs % 900 < 200 ? landmarks : hidePerson(landmarks));
+  const set = createSet({ repCount: 3, durationMs: 4000 });
+  expect(countLandmarks(set, { distort }).attempts).toEqual([]);
+});
+
 test('a frame of NaN does not change the count', () => {
   fc.assert(
     fc.property(timesInSetMs, (startMs) => {

@@ -5,7 +5,7 @@ const PERCENTILE = 0.2;
 
 // A lying torso looks raised when the phone leans, and more so when it looks along the body from
 // above. The gap between the shoulders grows with that viewing angle.
-const MAX_SIDE_ON_ELEVATION_DEG = 28;
+const MAX_SIDE_ON_ELEVATION_DEG = 30;
 const MAX_OBLIQUE_ELEVATION_DEG = 50;
 const ELEVATION_DEG_PER_SHOULDER_SPREAD = 80;
 

@@ -8,6 +8,7 @@ const STRAIGHT_LEGS_HIP_ANGLE_DEG = 165;
 const CONFIDENCE_TIMEOUT_MS = 1000;
 
 const ISSUE_WINDOW_MS = 2000;
+const RECOVERY_WINDOW_MS = 1000;
 const READY_WINDOW_MS = 1000;
 // The share of a window that must agree before a state changes.
 const MAJORITY = 0.7;
@@ -42,7 +43,7 @@ export function createFramingMonitor() {
   }
 
   function selectIssue() {
-    if (holdsForMajority(READY_WINDOW_MS, ({ issue }) => issue === null)) return null;
+    if (holdsForMajority(RECOVERY_WINDOW_MS, ({ issue }) => issue === null)) return null;
     const frameCounts = countBy(frames.filter(hasIssue), 'issue');
     const commonestIssue = maxBy(Object.keys(frameCounts), (issue) => frameCounts[issue]);
     // Any mix of issues raises the commonest, but it takes one steady issue to replace it.

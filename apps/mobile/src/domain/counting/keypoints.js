@@ -56,13 +56,13 @@ export function getKeypoint(keypoints, keypointIndex) {
  * Merges a left and a right keypoint into one joint, weighted towards the better-seen side.
  * Seen side-on the two overlap, and the model often swaps them; the merged joint is unaffected.
  *
- * @param {'Shoulder' | 'Hip' | 'Knee' | 'Ankle'} jointName
+ * @param {'Shoulder' | 'Hip' | 'Knee'} jointName
  */
 export function getJoint(keypoints, jointName) {
   'worklet';
   const left = getKeypoint(keypoints, KEYPOINT[`left${jointName}`]);
   const right = getKeypoint(keypoints, KEYPOINT[`right${jointName}`]);
-  const rightWeight = right.score ** 2 / (left.score ** 2 + right.score ** 2);
+  const rightWeight = right.score ** 2 / (left.score ** 2 + right.score ** 2 + Number.EPSILON);
   return {
     x: left.x + (right.x - left.x) * rightWeight,
     y: left.y + (right.y - left.y) * rightWeight,

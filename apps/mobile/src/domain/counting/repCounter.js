@@ -41,6 +41,7 @@ export function createRepCounter() {
   let bodies = [];
   let lastTwoBodies = [];
   let depth = 0;
+  let poseCount = 0;
 
   /** Drops a rep under way and keeps the floor line. */
   function cancelAttempt() {
@@ -80,10 +81,10 @@ export function createRepCounter() {
   function trackBody(body) {
     if (lastTwoBodies.length > 0 && isOutlier(lastTwoBodies.at(-1), body)) return null;
     floorLine.update(body);
-    const hiddenBody = lastTwoBodies.length === 2 ? interpolateGap(...lastTwoBodies, body) : null;
+    const gapBody = lastTwoBodies.length === 2 ? interpolateGap(...lastTwoBodies, body) : null;
     lastTwoBodies = [...lastTwoBodies.slice(-1), body];
-    const hiddenAttempt = hiddenBody && advanceMovement(hiddenBody);
-    return advanceMovement(body) ?? hiddenAttempt;
+    const gapAttempt = gapBody && advanceMovement(gapBody);
+    return advanceMovement(body) ?? gapAttempt;
   }
 
   function hasMovementExpired(timestampMs) {
@@ -99,7 +100,7 @@ export function createRepCounter() {
    * @returns {CounterReading}
    */
   function update(pose) {
-    const body = measureBody(pose);
+    const body = { ...measureBody(pose), poseIndex: poseCount++ };
     if (hasMovementExpired(pose.timestampMs)) cancelAttempt();
     const isCountable = body.viewIssue === null;
     const attempt = isCountable ? trackBody(body) : null;

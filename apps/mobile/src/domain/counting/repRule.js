@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp';
+import meanBy from 'lodash/meanBy';
 
 import { MIN_REP_CONFIDENCE } from './bodyMeasurement';
 import { measureRepDurationMs } from './repDuration';
 
-export const UP_ANGLE_DEG = 70;
-export const DOWN_ANGLE_DEG = 150;
-export const MIN_REP_DURATION_MS = 600;
+const UP_ANGLE_DEG = 70;
+const DOWN_ANGLE_DEG = 150;
+const MIN_REP_DURATION_MS = 600;
 export const MAX_REP_DURATION_MS = 6000;
 
 const MIN_UP_RISE_DEG = 42;
@@ -18,11 +19,16 @@ const MIN_ATTEMPT_HIP_FLEXION_DEG = 8;
 const MIN_ATTEMPT_SAMPLE_COUNT = 2;
 const RETURN_FRACTION = 0.4;
 
+const MIN_USABLE_POSE_FRACTION = 0.5;
+const MAX_MEAN_SHOULDER_SPREAD = 0.8;
+
 /**
- * A Body with the torso's rise above the floor line, and its lift since the movement began.
- * A movement is a list of samples that starts on the floor.
+ * A movement is a list of samples that starts on the floor. A sample has the fields of a Body, and:
  *
- * @typedef {import('./bodyMeasurement').Body & { riseDeg: number, liftDeg: number }} Sample
+ * @typedef {object} Sample
+ * @property {number} poseIndex Counts every pose, usable or not.
+ * @property {number} riseDeg The torso's angle above the floor line.
+ * @property {number} liftDeg The rise gained since the movement began.
  */
 
 export function isDown({ hipAngleDeg }, riseDeg) {
@@ -67,9 +73,19 @@ function getRefusalReason(depthOk, durationMs) {
   return durationMs > MAX_REP_DURATION_MS ? 'tooSlow' : null;
 }
 
-/** Returns the RepEvent of a finished movement, or null if it was never seen with confidence. */
+// In a view that cannot be counted, a few stray poses pass as usable and can resemble a rep.
+function wasSeenClearly(movement) {
+  const poseCount = movement.at(-1).poseIndex - movement[0].poseIndex + 1;
+  return (
+    movement.length >= MIN_USABLE_POSE_FRACTION * poseCount &&
+    movement.some(({ confidence }) => confidence >= MIN_REP_CONFIDENCE) &&
+    meanBy(movement, 'shoulderSpread') <= MAX_MEAN_SHOULDER_SPREAD
+  );
+}
+
+/** Returns the RepEvent of a finished movement, or null if it was not seen clearly. */
 export function evaluateAttempt(movement) {
-  if (!movement.some(({ confidence }) => confidence >= MIN_REP_CONFIDENCE)) return null;
+  if (!wasSeenClearly(movement)) return null;
   const durationMs = measureRepDurationMs(movement);
   const depthOk = movement.some(isUp);
   return {

@@ -6,6 +6,7 @@ import { INPUT_HEIGHT, INPUT_WIDTH } from './modelSpec';
 const MIN_TRACKING_SCORE = 0.3;
 const CROP_WIDTH_IN_TORSOS = 3.1;
 const HIP_ROW = INPUT_HEIGHT * 0.6;
+
 const TORSO_TO_THIGH_RATIO = 1.2;
 const TORSO_TO_SHOULDER_WIDTH_RATIO = 1.4;
 // Straight legs put the knee further out, and need a wider crop to keep the feet in it.
@@ -59,9 +60,10 @@ function detectPerson(keypoints, crop) {
   const shoulder = getJoint(keypoints, 'Shoulder');
   const hip = getJoint(keypoints, 'Hip');
   const knee = getJoint(keypoints, 'Knee');
+  const minTorsoLength = (crop.scale * INPUT_WIDTH) / CROP_WIDTH_IN_TORSOS / MAX_ZOOM_STEP;
   // The longest estimate is the least foreshortened one.
   const torsoLength = Math.max(
-    (crop.scale * INPUT_WIDTH) / CROP_WIDTH_IN_TORSOS / MAX_ZOOM_STEP,
+    minTorsoLength,
     getDistance(hip, shoulder),
     getDistance(hip, knee) * TORSO_TO_THIGH_RATIO,
     Math.abs(knee.x - hip.x) * TORSO_TO_KNEE_REACH_RATIO,
@@ -103,8 +105,9 @@ export function updateTracking(state, keypoints, crop, timestampMs) {
   const person = detectPerson(keypoints, crop);
   const isOnFloor = person !== null && person.posture !== 'standing';
   const target = isOnFloor ? followPerson(state.target, person, timestampMs) : state.target;
-  if (!target)
+  if (!target) {
     return advanceSearch(state, getJoint(keypoints, 'Hip'), person !== null, timestampMs);
+  }
 
   const hasExpired =
     timestampMs - target.seenAtMs > LOST_TIMEOUT_MS ||
