@@ -1,8 +1,8 @@
 rules_version = '2';
 
 // Whatever has no `allow` here is denied. That includes every client write to a group and all
-// client access to achievements, deletedAccounts and failedJoins. Each writable document lists
-// its fields, so no client can store a premium, entitlement or role field.
+// client access to achievements, deletedAccounts, failedJoins and sentMessages. Each writable
+// document lists its fields, so no client can store a premium, entitlement or role field.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {
@@ -170,10 +170,18 @@ service cloud.firestore {
             && message.recipientId in getMemberIds(groupId);
         }
 
+        function isUnderRateLimit() {
+          let windowPath = /databases/$(database)/documents/sentMessages/$(request.auth.uid);
+          return !exists(windowPath)
+            || get(windowPath).data.count < 30
+            || get(windowPath).data.expiresAt <= request.time;
+        }
+
         allow read: if isGroupMember(groupId);
         allow create: if isCaller(request.resource.data.senderId) && isGroupMember(groupId)
           && request.resource.data.createdAt == request.time
-          && (isValidText(request.resource.data) || isValidCheer(request.resource.data));
+          && (isValidText(request.resource.data) || isValidCheer(request.resource.data))
+          && isUnderRateLimit();
         allow delete: if isCaller(resource.data.senderId);
       }
     }

@@ -2,6 +2,7 @@ import './lib/initializeAdminApp.js';
 
 export { deleteAccount } from './accounts/deleteAccount.js';
 export { onProfileUpdated } from './accounts/onProfileUpdated.js';
+export { onMessageCreated } from './chat/onMessageCreated.js';
 export { createGroup } from './groups/createGroup.js';
 export { joinGroup } from './groups/joinGroup.js';
 export { leaveGroup } from './groups/leaveGroup.js';

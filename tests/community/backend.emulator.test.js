@@ -1,6 +1,7 @@
 /** The app's Firebase services against the emulators, with the real rules and functions. */
 import { randomUUID } from 'node:crypto';
 
+import { MAX_MESSAGES_PER_MINUTE } from '@upcurl/functions/shared/chat';
 import times from 'lodash/times';
 import { beforeEach, describe, expect, test, onTestFinished } from 'vitest';
 
@@ -106,5 +107,25 @@ describe('watchMessages', () => {
       .poll(() => chat.items.map(({ text }) => text), POLL_OPTIONS)
       .toEqual(['Newest', ...texts.toReversed()]);
     expect(chat.hasMore).toBe(false);
+  });
+});
+
+describe('sendText', () => {
+  test('is refused once the trigger has counted a full window', async () => {
+    const { id: groupId } = await seedGroup({ members: [member] });
+    const phone = await openInstall();
+    const sendText = () => phone.chat.sendText(member.id, { groupId, text: 'Hi' });
+    const windowRef = firestore.doc(`sentMessages/${member.id}`);
+    await windowRef.set({
+      count: MAX_MESSAGES_PER_MINUTE - 1,
+      expiresAt: new Date(Date.now() + 60_000),
+    });
+
+    await sendText();
+    await expect
+      .poll(async () => (await windowRef.get()).get('count'), POLL_OPTIONS)
+      .toBe(MAX_MESSAGES_PER_MINUTE);
+
+    await expect(sendText()).rejects.toMatchObject({ code: 'chat/refused' });
   });
 });

@@ -1,7 +1,7 @@
-import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { defineCallable } from '../lib/callable.js';
 import { getDocumentRef, runTransaction } from '../lib/firestore.js';
+import { hasExpired, readRateWindow } from '../lib/rateWindow.js';
 import { createRefusal } from '../lib/refusals.js';
 import { COLLECTIONS } from '../shared/collections.js';
 import {
@@ -15,14 +15,6 @@ import { prepareNewMember } from './membership.js';
 const RATE_LIMIT_WINDOW_MS = 60 * 60 * 1000;
 
 const inputSchema = z.object({ code: inviteCodeSchema });
-
-const hasExpired = (timestamp) => timestamp.toMillis() <= Date.now();
-
-async function getFailedJoins(transaction, failedJoinsRef) {
-  const failedJoins = (await transaction.get(failedJoinsRef)).data();
-  if (failedJoins && !hasExpired(failedJoins.expiresAt)) return failedJoins;
-  return { count: 0, expiresAt: Timestamp.fromMillis(Date.now() + RATE_LIMIT_WINDOW_MS) };
-}
 
 async function addMembership(transaction, group, userId) {
   const { memberIds, members, inviteExpiresAt } = group.data();
@@ -40,13 +32,13 @@ async function addMembership(transaction, group, userId) {
 export const joinGroup = defineCallable(inputSchema, async (caller, { code }) => {
   const groupId = await runTransaction(async (transaction) => {
     const failedJoinsRef = getDocumentRef(COLLECTIONS.failedJoins, caller.uid);
-    const failedJoins = await getFailedJoins(transaction, failedJoinsRef);
+    const failedJoins = await readRateWindow(transaction, failedJoinsRef, RATE_LIMIT_WINDOW_MS);
     if (failedJoins.count >= MAX_FAILED_JOINS_PER_HOUR) throw createRefusal('tooManyFailedJoins');
 
     const group = await findGroupByInviteCode(transaction, code);
     if (!group) {
       // Throwing here would roll back the increment.
-      transaction.set(failedJoinsRef, { ...failedJoins, count: failedJoins.count + 1 });
+      failedJoins.incrementCount();
       return null;
     }
     await addMembership(transaction, group, caller.uid);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 // firestore.rules repeats these values, and the rules tests hold the two equal.
 export const MESSAGE_MAX_LENGTH = 500;
+export const MAX_MESSAGES_PER_MINUTE = 30;
 export const MAX_BLOCKED_USERS = 1000;
 export const REPORT_REASONS = ['spam', 'harassment', 'inappropriate'];
 

@@ -8,6 +8,7 @@ export const COLLECTIONS = {
   notifications: 'notifications',
   profiles: 'profiles',
   reports: 'reports',
+  sentMessages: 'sentMessages',
 };
 
 export function getMessagesPath(groupId) {

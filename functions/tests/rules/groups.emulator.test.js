@@ -1,6 +1,6 @@
 import { arrayUnion, serverTimestamp } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
-import { MESSAGE_MAX_LENGTH } from '../../src/shared/chat.js';
+import { MAX_MESSAGES_PER_MINUTE, MESSAGE_MAX_LENGTH } from '../../src/shared/chat.js';
 import { buildGroup } from '../support/documents.js';
 import { writeDocuments } from '../support/isolatedProject.js';
 import { getAllowedRoles, isAllowed, setUpRulesEnvironment } from '../support/rulesEnvironment.js';
@@ -97,5 +97,20 @@ describe('message fields', () => {
     ['a cheer with text', buildCheer({ text: 'Hi' })],
   ])('refuses %s', async (_description, message) => {
     expect(await canMateSend(message)).toBe(false);
+  });
+});
+
+describe('message rate limit', () => {
+  test.each([
+    ['accepts a message below the limit', MAX_MESSAGES_PER_MINUTE - 1, 60_000, true],
+    ['refuses a message at the limit', MAX_MESSAGES_PER_MINUTE, 60_000, false],
+    ['accepts a message after the window', MAX_MESSAGES_PER_MINUTE, -1000, true],
+  ])('%s', async (_description, count, remainingMs, expected) => {
+    await writeDocuments({
+      'sentMessages/mate': { count, expiresAt: new Date(Date.now() + remainingMs) },
+    });
+    expect(await isAllowed('mate', (firestore) => sendMessage(firestore, buildText()))).toBe(
+      expected,
+    );
   });
 });

@@ -2,7 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { getAllowedRoles, setUpRulesEnvironment } from '../support/rulesEnvironment.js';
 
 // `entitlements` stands for any collection that the rules do not name.
-const COLLECTION_IDS = ['achievements', 'deletedAccounts', 'failedJoins', 'entitlements'];
+const COLLECTION_IDS = [
+  'achievements',
+  'deletedAccounts',
+  'failedJoins',
+  'sentMessages',
+  'entitlements',
+];
 const DOCUMENT = { userId: 'owner', actorId: 'owner' };
 
 setUpRulesEnvironment(Object.fromEntries(COLLECTION_IDS.map((id) => [`${id}/owner`, DOCUMENT])));

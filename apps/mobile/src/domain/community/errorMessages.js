@@ -1,3 +1,4 @@
+import { MAX_MESSAGES_PER_MINUTE } from '@upcurl/functions/shared/chat';
 import { REFUSALS } from '@upcurl/functions/shared/refusals';
 
 const UNREACHABLE = 'Upcurl can’t reach the server. Check your connection and try again.';
@@ -15,6 +16,7 @@ const MESSAGES_BY_CODE = {
   'auth/user-not-found': WRONG_CREDENTIALS,
   'auth/weak-password': WEAK_PASSWORD,
   'auth/wrong-password': WRONG_CREDENTIALS,
+  'chat/refused': `That wasn’t sent. Group members can send ${MAX_MESSAGES_PER_MINUTE} messages a minute.`,
   'functions/deadline-exceeded': UNREACHABLE,
   'functions/unavailable': UNREACHABLE,
   'deadline-exceeded': UNREACHABLE,
