@@ -10,6 +10,8 @@ import { formatMediaCounts } from './mediaText';
 import { COLUMN_COUNT, MediaTileRow, TILE_GAP } from './MediaTileRow';
 
 const INITIAL_ROW_COUNT = 6;
+// Small batches, so that off-screen rows do not delay the first screen's images.
+const BATCH_ROW_COUNT = 3;
 const RENDERED_SCREEN_COUNT = 5;
 
 const formatTileDay = ({ day }) => format(parseDay(day), 'EEE d');
@@ -43,6 +45,7 @@ export function MediaGrid({ items, onOpenItem }) {
       data={rows}
       renderItem={({ item: row }) => <GridRow row={row} onOpenItem={onOpenItem} />}
       initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
       windowSize={RENDERED_SCREEN_COUNT}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingBottom: contentPadding }}

@@ -17,7 +17,6 @@ const PeriodDetails = memo(function PeriodDetails({ report, summaries, today }) 
   const { period, sessions, workoutCount } = report;
   return (
     <>
-      {sessions.length > 0 && <MetricChart metric="maxSetReps" report={report} />}
       {workoutCount > 0 && <MetricChart metric="streakLength" report={report} />}
       <ActivityCalendar summaries={summaries} period={period} today={today} />
       <PeriodWorkouts sessions={sessions} period={period} />
@@ -33,7 +32,7 @@ export const PeriodOverview = memo(function PeriodOverview({ summaries }) {
 
   const report = useMemo(() => buildPeriodReport(summaries, period), [summaries, period]);
   const change = useMemo(() => getRepChange(summaries, period, today), [summaries, period, today]);
-  // The details are mostly off screen, so the first chart does not wait for them.
+  // The details start off screen, so the charts above do not wait for them.
   const deferredReport = useDeferredValue(report, null);
 
   return (
@@ -43,6 +42,7 @@ export const PeriodOverview = memo(function PeriodOverview({ summaries }) {
         {change && <RepChange change={change} unit={period.unit} />}
       </MetricChart>
       {report.workoutCount > 0 && <PeriodFigures report={report} />}
+      {report.sessions.length > 0 && <MetricChart metric="maxSetReps" report={report} />}
       {deferredReport ? (
         <PeriodDetails report={deferredReport} summaries={summaries} today={today} />
       ) : (
