@@ -26,6 +26,8 @@ export function getAxisProps(points, width) {
     height: PLOT_HEIGHT,
     endSpacing: 0,
     disableScroll: true,
+    // Even without `isAnimated`, the library runs JavaScript animations for 5 times this duration.
+    animationDuration: 0,
     // The axis has a fixed width. The card's text, which scales, gives every value.
     allowFontScaling: false,
     noOfSections: SECTION_COUNT,
