@@ -40,12 +40,12 @@ function waitUntilReady(child) {
 }
 
 /** Resolves once the emulators are ready. They run until `signal` aborts. */
-export async function startEmulators({ isLan, signal }) {
+export async function startEmulators({ emulatorNames = EMULATOR_NAMES, isLan, signal }) {
   requireCommand('The Firebase CLI', 'firebase', '--version');
   requireCommand('Java', 'java', '-version');
 
   const configPath = isLan ? writeLanConfig() : 'firebase.json';
-  const flags = ['--only', EMULATOR_NAMES.join(), '--project', PROJECT_ID, '--config', configPath];
+  const flags = ['--only', emulatorNames.join(), '--project', PROJECT_ID, '--config', configPath];
   // Detached from the terminal's Ctrl-C, because a second SIGINT makes the CLI skip its cleanup.
   const child = spawn('firebase', ['emulators:start', ...flags], {
     env: { ...process.env, METADATA_SERVER_DETECTION: 'none' },
