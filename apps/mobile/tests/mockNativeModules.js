@@ -21,10 +21,26 @@ jest.mock('react-native-nitro-modules', () => ({
   getHostComponent: (name) => name,
 }));
 
+require('react-native').NativeModules.AndroidWidget = { getWidgetInfo: async () => [] };
 jest.mock('expo-widgets', () => ({ createWidget: () => ({ updateTimeline: jest.fn() }) }));
 
 // These two extend native classes on import, which jest-expo does not provide.
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(async () => {}) }));
-jest.mock('expo-video', () => ({ VideoView: 'VideoView' }));
+jest.mock('expo-video', () => require('./fakeVideo'));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// The preset's Modal never calls onDismiss, and allows modals that iOS refuses to present.
+jest.unmock('react-native/Libraries/Modal/Modal');
+jest.mock('react-native/Libraries/Modal/RCTModalHostViewNativeComponent', () => ({
+  __esModule: true,
+  default: require('./FakeModalHostView').FakeModalHostView,
+}));
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+// A test's views have no native tag. The real function loads the whole Fabric renderer to say so.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  findNodeHandle: () => null,
+}));
