@@ -13,6 +13,16 @@ test("the browser's back button returns to the previous tab", async ({ app, page
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Home');
 });
 
+test('a double tap does not press a control of the screen that it opens', async ({ app, page }) => {
+  await page.clock.setFixedTime(new Date('2027-01-08T12:00:00'));
+  await app.open();
+
+  // Settings has its Back button in the same position.
+  await app.getButton('Profile and settings').dblclick();
+
+  await expect(app.getHeading('Settings')).toBeVisible();
+});
+
 test('the streak ends at midnight while the app is open', async ({ app, page }) => {
   await page.clock.install({ time: new Date('2027-01-08T23:50:00') });
   await app.open({ sessions: [buildSession({ day: '2027-01-07' })] });

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AppErrorBoundary } from '../components/app/AppErrorBoundary';
 import { colors } from '../config/theme';
 import { useDependencies } from '../contexts/DependenciesContext';
+import { useBlockSecondTap } from '../contexts/DoubleTapContext';
 import { useOrientationLock } from '../hooks/app/useOrientationLock';
 import { createLinking } from './linking';
 import { OnboardingGate } from './OnboardingGate';
@@ -27,6 +28,7 @@ const renderScreenLayout = ({ route, navigation, children }) => (
 export function RootNavigator() {
   const { extraRoutes } = useDependencies();
   const isMotionReduced = useReducedMotion();
+  const blockSecondTap = useBlockSecondTap();
   const [allowsLandscape, setAllowsLandscape] = useState(false);
 
   const routes = useMemo(() => [...stackRoutes, ...extraRoutes], [extraRoutes]);
@@ -48,6 +50,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         screenLayout={renderScreenLayout}
+        screenListeners={{ focus: blockSecondTap }}
         screenOptions={{
           headerShown: false,
           cardStyle: CARD_STYLE,

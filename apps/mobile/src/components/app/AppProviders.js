@@ -9,6 +9,7 @@ import { tamaguiConfig } from '../../config/tamagui';
 import { colors } from '../../config/theme';
 import { ConfirmProvider } from '../../contexts/ConfirmContext';
 import { DependenciesContext } from '../../contexts/DependenciesContext';
+import { DoubleTapProvider } from '../../contexts/DoubleTapContext';
 import { PremiumProvider } from '../../contexts/PremiumContext';
 import { ToastProvider } from '../../contexts/ToastContext';
 import { AppErrorBoundary } from './AppErrorBoundary';
@@ -26,7 +27,9 @@ export function AppProviders({ dependencies, children }) {
               <QueryClientProvider client={queryClient}>
                 <ToastProvider>
                   <ConfirmProvider>
-                    <PremiumProvider>{children}</PremiumProvider>
+                    <PremiumProvider>
+                      <DoubleTapProvider>{children}</DoubleTapProvider>
+                    </PremiumProvider>
                   </ConfirmProvider>
                 </ToastProvider>
               </QueryClientProvider>

@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 
+import { useBlockSecondTap } from '../../contexts/DoubleTapContext';
 import { REST_EXTENSION_SEC } from '../../domain/workouts/workoutEngine';
 import { Button, IconButton, Row } from '../ui';
 
@@ -11,13 +12,23 @@ const WideButton = (props) => <Button variant="secondary" style={WIDE_STYLE} {..
 const RoundButton = (props) => <IconButton variant="secondary" size="$control" {...props} />;
 
 export function CounterControls({ counter, onEnd }) {
+  const blockSecondTap = useBlockSecondTap();
   const { view, isTapCounting, dispatchEvent, startCountdown } = counter;
   const { phase, setCount, hasProgress } = view;
   const canEndSet = phase === 'work' && setCount > 1;
   const canPause = phase === 'countdown' || phase === 'work' || phase === 'rest';
   // Pause and End give up their labels when the phase has controls of its own.
   const EdgeButton = canEndSet || phase === 'rest' ? RoundButton : WideButton;
-  const createHandler = (type) => () => dispatchEvent({ type });
+  // The next phase has other controls in the same positions.
+  const createPhaseHandler = (type) => () => {
+    blockSecondTap();
+    dispatchEvent({ type });
+  };
+
+  function handleStart() {
+    blockSecondTap();
+    startCountdown();
+  }
 
   return (
     <Row minHeight="$control" gap="$sm">
@@ -26,7 +37,7 @@ export function CounterControls({ counter, onEnd }) {
           label={isTapCounting ? 'Start counting' : 'Start anyway'}
           icon={Play}
           variant={isTapCounting ? 'primary' : 'secondary'}
-          onPress={startCountdown}
+          onPress={handleStart}
         />
       )}
       {phase === 'paused' && (
@@ -34,19 +45,23 @@ export function CounterControls({ counter, onEnd }) {
           label="Resume"
           icon={Play}
           variant="primary"
-          onPress={createHandler('resume')}
+          onPress={createPhaseHandler('resume')}
         />
       )}
-      {canPause && <EdgeButton label="Pause" icon={Pause} onPress={createHandler('pause')} />}
-      {canEndSet && <WideButton label="End set" onPress={createHandler('endSet')} />}
+      {canPause && <EdgeButton label="Pause" icon={Pause} onPress={createPhaseHandler('pause')} />}
+      {canEndSet && <WideButton label="End set" onPress={createPhaseHandler('endSet')} />}
       {phase === 'rest' && (
         <>
           <WideButton
             label={`+${REST_EXTENSION_SEC} s`}
             aria-label={`Add ${REST_EXTENSION_SEC} seconds of rest`}
-            onPress={createHandler('extendRest')}
+            onPress={() => dispatchEvent({ type: 'extendRest' })}
           />
-          <WideButton label="Skip" aria-label="Skip rest" onPress={createHandler('skipRest')} />
+          <WideButton
+            label="Skip"
+            aria-label="Skip rest"
+            onPress={createPhaseHandler('skipRest')}
+          />
         </>
       )}
       {hasProgress && phase !== 'finished' && (

@@ -5,6 +5,7 @@ import { CameraStep } from '../../components/onboarding/CameraStep';
 import { CountryStep } from '../../components/onboarding/CountryStep';
 import { SafetyStep } from '../../components/onboarding/SafetyStep';
 import { WelcomeStep } from '../../components/onboarding/WelcomeStep';
+import { useBlockSecondTap } from '../../contexts/DoubleTapContext';
 import { useAndroidBackButton } from '../../hooks/app/useAndroidBackButton';
 import { usePlan } from '../../hooks/plan/usePlan';
 import { useUpdateSettings } from '../../hooks/profile/useSettings';
@@ -17,10 +18,16 @@ export function OnboardingScreen() {
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
   const { data: restoredPlan } = usePlan();
+  const blockSecondTap = useBlockSecondTap();
   const [stepIndex, setStepIndex] = useState(0);
 
-  const handleNext = () => setStepIndex(stepIndex + 1);
-  const handleBack = () => setStepIndex(stepIndex - 1);
+  function showStep(index) {
+    blockSecondTap();
+    setStepIndex(index);
+  }
+
+  const handleNext = () => showStep(stepIndex + 1);
+  const handleBack = () => showStep(stepIndex - 1);
 
   function handleOnboarded() {
     if (!restoredPlan) navigation.navigate('Assessment');
