@@ -9,14 +9,14 @@ import { useChangeLevel } from '../../hooks/profile/useChangeLevel';
 import { useUpdateProfile } from '../../hooks/profile/useProfile';
 import { SaveErrorNotice } from '../app/SaveErrorNotice';
 import { LevelQuestion } from '../assessment/LevelQuestion';
-import { Card, Sheet, Text, Touchable } from '../ui';
+import { Card, Sheet, Text, Touchable, useTileStyle } from '../ui';
 import { CountryList } from './CountryList';
 
-const TILE_STYLE = { flexGrow: 1, flexBasis: '40%' };
 const TILE_SURFACE = { flexGrow: 1 };
 
 /** A tile that opens a sheet. `children(saveChoice)` renders the choices, which go to `saveMutation`. */
 function ChoiceTile({ label, valueText, icon: Icon, scrolls, saveMutation, children }) {
+  const tileStyle = useTileStyle();
   const [isOpen, setIsOpen] = useState(false);
 
   const closeSheet = () => setIsOpen(false);
@@ -25,7 +25,7 @@ function ChoiceTile({ label, valueText, icon: Icon, scrolls, saveMutation, child
     <>
       <Touchable
         label={`${label}: ${valueText}`}
-        style={TILE_STYLE}
+        style={tileStyle}
         surface={TILE_SURFACE}
         onPress={() => setIsOpen(true)}
       >

@@ -3,6 +3,8 @@ import { styled, Text as TamaguiText } from '@tamagui/core';
 export const Text = styled(TamaguiText, {
   color: '$text',
   textAlign: 'left',
+  // As on phones, a long word wraps instead of pushing its neighbours out of a row.
+  minWidth: 0,
   variants: {
     variant: {
       display: { fontFamily: '$bold', fontSize: 60, lineHeight: 68, letterSpacing: -1.5 },

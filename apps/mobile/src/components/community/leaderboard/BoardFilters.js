@@ -45,7 +45,9 @@ export function BoardFilters({ onOpenSheet }) {
             >
               {value}
             </Text>
-            <ChevronDown size={16} color={colors.textSecondary} />
+            <Column flexShrink={0}>
+              <ChevronDown size={16} color={colors.textSecondary} />
+            </Column>
           </Touchable>
         ))}
       </Row>
