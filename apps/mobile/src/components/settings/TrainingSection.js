@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 
+import { usePlan } from '../../hooks/plan/usePlan';
 import { useUpdateSettings } from '../../hooks/profile/useSettings';
 import { SaveErrorNotice } from '../app/SaveErrorNotice';
 import { Card, ListRow, Section } from '../ui';
@@ -9,6 +10,7 @@ import { SwitchRow } from './SwitchRow';
 
 export function TrainingSection({ settings }) {
   const navigation = useNavigation();
+  const { data: plan } = usePlan();
   const updateSettings = useUpdateSettings();
   return (
     <Section title="Training">
@@ -22,8 +24,8 @@ export function TrainingSection({ settings }) {
         />
         <ListRow
           icon={TimerReset}
-          title="Retake the assessment"
-          subtitle="Sets a new baseline for your plan"
+          title={plan === null ? 'Take the assessment' : 'Retake the assessment'}
+          subtitle="Sets the baseline for your plan"
           onPress={() => navigation.navigate('Assessment')}
         />
       </Card>
