@@ -72,6 +72,7 @@ test('a refused or unreachable sign-in is explained, and a reset link can be sen
   await app.getButton('Send reset link').click();
   expect(await (await resetResponse).json()).toMatchObject({ email });
   await expect(app.getText('a reset link is on its way')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test.describe('a second account on one phone', () => {

@@ -42,7 +42,10 @@ test('the world board filters, pages and pins a rank beyond the first page', asy
 
   await app.chooseFilter('Level', 'Beginner');
   await expect(app.ownRank).toHaveAccessibleName(/^Rank 3:/);
-  await app.chooseFilter('Level', 'Intermediate');
+  await app.getButton('Level: Beginner').click();
+  await expect(app.dialog).toBeVisible();
+  await expectAccessible(page);
+  await app.chooseOption('Intermediate');
   await expect(app.getHeading('No results yet')).toBeVisible();
 });
 

@@ -53,6 +53,16 @@ test('a change of the system clock does not move the timer', async ({ app, page 
   await expect(counter.getFigure('Time left')).toContainText('0:50');
 });
 
+test('a pause between sets shows the total', async ({ app }) => {
+  await startFromPicker(app, 'Tabata');
+  await counter.tapReps(3);
+  await counter.skipSeconds(21);
+
+  await app.getButton('Pause').click();
+
+  await expect(app.getHeading('Paused · 3 total')).toBeVisible();
+});
+
 test('the phone vibrates when a rest ends', async ({ app, page }) => {
   await startFromPicker(app, 'Tabata');
   const vibrations = await page.evaluateHandle(() => {

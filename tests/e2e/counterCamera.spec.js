@@ -128,6 +128,7 @@ test('a workout can be started although nobody is seen lying ready', async ({ ap
   await app.open();
   await app.getButton('Free count').click();
   await expect(app.getText(NO_PERSON_HINT)).toBeVisible(MODEL_TIMEOUT);
+  await expectAccessible(page);
 
   await app.getButton('Start anyway').click();
 

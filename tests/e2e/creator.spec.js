@@ -168,11 +168,12 @@ test('an edit in progress can be saved after premium expires', async ({ app, pag
   await expect(app.getButton('Unlock with Premium')).toBeVisible();
 });
 
-test('a link to the creator is locked without premium', async ({ app, creator }) => {
+test('a link to the creator is locked without premium', async ({ app, page, creator }) => {
   await app.open({ path: '/creator' });
 
   await expect(app.getButton('Unlock with Premium')).toBeVisible();
   await expect(creator.nameField).toBeHidden();
+  await expectAccessible(page);
 });
 
 test('a workout can be viewed and deleted after premium lapses', async ({ app, page }) => {

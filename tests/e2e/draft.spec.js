@@ -58,11 +58,13 @@ test.describe('a free count at 3 reps', () => {
 
     await expect(app.getHeading('Paused')).toBeVisible();
     await expect(counter.tapPad).toBeDisabled();
+    await expectAccessible(page);
   });
 
   test("asks before the browser's back button leaves it, and is kept", async ({ app, page }) => {
     await page.goBack();
     await expect(app.getHeading('Leave without saving?')).toBeVisible();
+    await expectAccessible(page);
 
     await app.answerDialog('Leave');
 

@@ -82,6 +82,7 @@ test('discarding a workout removes its photo', async ({ app, page }) => {
   await app.openTab('Journal');
   await page.reload();
   await expect(journal.emptyHeading).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a file that is not a readable image is refused', async ({ app }) => {

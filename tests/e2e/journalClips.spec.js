@@ -1,6 +1,7 @@
 import { CounterPage } from './pages/CounterPage';
 import { JournalPage } from './pages/JournalPage';
 import { SummaryPage } from './pages/SummaryPage';
+import { expectAccessible } from './support/accessibility';
 import { PREMIUM_RECORDS } from './support/billingRecords';
 import { expect, test } from './support/fakeCamera';
 
@@ -40,6 +41,7 @@ test('reps are counted while a clip records, and the clip plays back after a rel
   await journal.clipTiles.click();
 
   await expect.poll(() => journal.player.evaluate((video) => video.currentTime)).toBeGreaterThan(0);
+  await expectAccessible(page);
 });
 
 test('a clip under way when the workout ends is kept', async ({ athlete }) => {

@@ -102,13 +102,14 @@ test('the Paywall opens the terms above itself', async ({ app, page, paywall }) 
   await expect(paywall.subscribeButton).toBeVisible();
 });
 
-test('the store simulator expires a subscription', async ({ app }) => {
+test('the store simulator expires a subscription', async ({ app, page }) => {
   await app.open({ path: '/settings', isPremium: true });
   await app.getButton('Store simulator').click();
 
   await app.getButton('Expire the subscription').click();
 
   await expect(app.getText('Premium status: expired')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test.describe('store errors', () => {

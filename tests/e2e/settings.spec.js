@@ -47,6 +47,7 @@ test('the country is chosen from a search', async ({ app, page }) => {
   await app.open({ path: '/settings' });
   await page.getByRole('button', { name: /^Country/ }).click();
   await page.getByLabel('Search countries').fill('japa');
+  await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Japan' }).click();
 
@@ -56,6 +57,8 @@ test('the country is chosen from a search', async ({ app, page }) => {
 test('a new level resizes the plan', async ({ app, page }) => {
   await app.open({ path: '/settings', records: { plan: buildPlan({ level: 'beginner' }) } });
   await app.getButton('Level: Beginner').click();
+  await expect(page.getByRole('radio', { name: 'Beginner' })).toBeChecked();
+  await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Advanced' }).click();
 
@@ -95,13 +98,18 @@ test.describe('with full storage', () => {
   });
 });
 
-test('the privacy policy opens from Settings', async ({ app, page }) => {
+test('the legal pages open from Settings', async ({ app, page }) => {
   await app.open({ path: '/settings' });
 
-  await app.getButton('Privacy policy').click();
-
-  await expect(app.getHeading('Kept on your phone')).toBeVisible();
-  await expectAccessible(page);
+  for (const [pageName, heading] of [
+    ['Privacy policy', 'Kept on your phone'],
+    ['Terms of use', 'Your health'],
+  ]) {
+    await app.getButton(pageName).click();
+    await expect(app.getHeading(heading)).toBeVisible();
+    await expectAccessible(page);
+    await app.getButton('Back').click();
+  }
 });
 
 test('the licenses load only when their screen opens', async ({ app, page }) => {
