@@ -6,7 +6,7 @@ export const REFUSAL_TEXTS = {
   tooSlow: 'A little faster',
 };
 
-/** What to change, for each framing issue of the rep counter, a stalled camera and a user not yet lying. */
+/** What to change, for each framing issue of the rep counter, a stalled or slow camera and a user not yet lying. */
 export const HINT_TEXTS = {
   noPerson: 'I can’t see you. Move into view',
   tooClose: 'Too close. Move the phone back',
@@ -14,6 +14,7 @@ export const HINT_TEXTS = {
   notSideOn: 'Turn side-on to the phone',
   kneesNotBent: 'Bend your knees',
   noPicture: 'The camera has no picture. Check the phone',
+  lowPoseRate: 'Your phone can’t keep up. Go slower',
   notLying: 'Lie on your back, knees bent',
 };
 

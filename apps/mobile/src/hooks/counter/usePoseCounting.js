@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { createPoseRateMonitor } from '../../domain/counting/poseRate';
 import { createRepCounter } from '../../domain/counting/repCounter';
 import { COUNTDOWN_SEC } from '../../domain/workouts/workoutEngine';
 import { getPhase } from '../../domain/workouts/workoutRun';
@@ -18,6 +19,7 @@ function selectHint(phase, { framingIssue, isLyingReady }) {
  */
 export function usePoseCounting({ expectsPoses, dispatchEvent, speakCue }) {
   const repCounterRef = useRef(null);
+  const rateMonitorRef = useRef(null);
   const previousPhaseRef = useRef(null);
   const depth = useSharedValue(0);
   const { hint, reportHint, clearHintHistory } = useHints(speakCue);
@@ -32,6 +34,7 @@ export function usePoseCounting({ expectsPoses, dispatchEvent, speakCue }) {
     const phase = getPhase(dispatchEvent({ type: 'tick' }));
     if (phase !== previousPhaseRef.current) {
       previousPhaseRef.current = phase;
+      rateMonitorRef.current = createPoseRateMonitor();
       clearHintHistory();
       // A rep that began before the set did is not part of it.
       if (phase === 'work') repCounterRef.current.cancelAttempt();
@@ -46,7 +49,8 @@ export function usePoseCounting({ expectsPoses, dispatchEvent, speakCue }) {
       dispatchEvent({ type: 'start', countdownSec: COUNTDOWN_SEC.lyingReady });
     }
     depth.set(reading.depth);
-    reportHint(selectHint(phase, reading));
+    const isRateTooLow = phase === 'work' && rateMonitorRef.current.update(pose.timestampMs);
+    reportHint(selectHint(phase, reading) ?? (isRateTooLow ? 'lowPoseRate' : null));
   }
 
   function resetTracking() {
