@@ -174,6 +174,14 @@ describe('a premium guest', () => {
     expectText(expectedText);
   });
 
+  test('cannot record a clip while the camera is starting', async () => {
+    await launchApp(CUSTOM_WORKOUT_PATH);
+    await pressControl('Start workout');
+
+    expectText('Starting the camera…');
+    expect(screen.getByRole('button', { name: 'Record clip' })).toBeDisabled();
+  });
+
   test('rests after a set', async () => {
     await finishFirstSet();
 

@@ -41,7 +41,7 @@ function StopClipButton({ startedAt, onPress }) {
 }
 
 /** The Counter's recording control. It calls `onOpenPaywall` just before it opens the paywall. */
-export function RecordClipButton({ cameraRef, sessionId, onOpenPaywall }) {
+export function RecordClipButton({ cameraRef, sessionId, disabled, onOpenPaywall }) {
   const isJournalAvailable = useIsJournalAvailable();
   const { isLoading: isPremiumLoading, canUse, openPaywall } = usePremium();
   const { startedAt, isPending, startClip, stopClip } = useRecordClip(cameraRef, sessionId);
@@ -65,7 +65,7 @@ export function RecordClipButton({ cameraRef, sessionId, onOpenPaywall }) {
       icon={Video}
       variant="secondary"
       size="$control"
-      disabled={isPending || isPremiumLoading}
+      disabled={disabled || isPending || isPremiumLoading}
       onPress={handleRecord}
     />
   );
