@@ -1,4 +1,4 @@
-// An in-memory AsyncStorage module for `vi.mock`.
+// An in-memory AsyncStorage module for `vi.mock` or `jest.mock`.
 export const storedValues = new Map();
 
 export default {

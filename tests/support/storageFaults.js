@@ -1,5 +1,3 @@
-import { vi } from 'vitest';
-
 import fakeAsyncStorage, { storedValues } from './fakeAsyncStorage';
 
 export function replaceStoredValues(entries) {
@@ -16,19 +14,17 @@ async function runWithWriteLimit(operation, allowedWriteCount) {
     writeCount += 1;
     if (writeCount > allowedWriteCount) throw storageError;
   }
-  const spies = [
-    // Value by value, because multiSet is not atomic on iOS.
-    vi.spyOn(fakeAsyncStorage, 'multiSet').mockImplementation(async (entries) => {
-      for (const entry of entries) {
-        countWrite();
-        await multiSet([entry]);
-      }
-    }),
-    vi.spyOn(fakeAsyncStorage, 'removeItem').mockImplementation(async (key) => {
+  // Value by value, because multiSet is not atomic on iOS.
+  fakeAsyncStorage.multiSet = async (entries) => {
+    for (const entry of entries) {
       countWrite();
-      await removeItem(key);
-    }),
-  ];
+      await multiSet([entry]);
+    }
+  };
+  fakeAsyncStorage.removeItem = async (key) => {
+    countWrite();
+    await removeItem(key);
+  };
   try {
     await operation();
     return false;
@@ -36,7 +32,7 @@ async function runWithWriteLimit(operation, allowedWriteCount) {
     if (error !== storageError) throw error;
     return true;
   } finally {
-    for (const spy of spies) spy.mockRestore();
+    Object.assign(fakeAsyncStorage, { multiSet, removeItem });
   }
 }
 
