@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import sharp from 'sharp';
 
 import { addDaysToDay } from '../../apps/mobile/src/domain/progress/calendarDay';
@@ -24,7 +25,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('History draws only the rows near the screen', async ({ app, page }) => {
-  const sessions = Array.from({ length: 400 }, (_, index) =>
+  const sessions = times(400, (index) =>
     buildSession({ day: addDaysToDay(TODAY, -index), totalReps: 1 }),
   );
   await app.open({ path: '/history', sessions });

@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { getPlanChange } from '../../apps/mobile/src/domain/plan/adaptation';
 import { createPlan, getNextWorkout, skipSession } from '../../apps/mobile/src/domain/plan/plan';
 import { selectWorkBlocks } from '../../apps/mobile/src/domain/workouts/describeWorkout';
@@ -27,7 +29,7 @@ export function buildPlanSession(plan, { shortfall = 0, ...overrides } = {}) {
     targetReps,
     durationSec: 20,
   }));
-  const totalReps = sets.reduce((sum, { reps }) => sum + reps, 0);
+  const totalReps = sumBy(sets, 'reps');
   return buildSession({ type, workoutRefId, sets, totalReps, ...overrides });
 }
 

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { randomUUID } from 'node:crypto';
 
 const REP_DURATION_MS = 2000;
@@ -24,7 +25,7 @@ export function buildSession({ day = '2027-01-08', totalReps = 20, ...overrides 
     imported: false,
     synced: false,
     sets: [{ reps: totalReps, targetReps: null, durationSec }],
-    reps: Array.from({ length: totalReps }, (_, index) => ({
+    reps: times(totalReps, (index) => ({
       t: (index + 1) * REP_DURATION_MS,
       durationMs: REP_DURATION_MS,
       depthOk: true,

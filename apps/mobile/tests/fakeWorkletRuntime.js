@@ -19,7 +19,7 @@ function createRemoteFunction(originalFunction) {
  * Copies a value as react-native-worklets does. A worklet is rebuilt from the source and closure that
  * the Babel plugin recorded, so a missing 'worklet' directive or capture fails as it does on a phone.
  */
-export function copyToRuntime(value) {
+function copyToRuntime(value) {
   if (Array.isArray(value)) return value.map(copyToRuntime);
   if (isPlainObject(value)) return mapValues(value, copyToRuntime);
   if (typeof value !== 'function' || value === scheduleOnRN) return value;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-export const GROUP_NAME_MIN_LENGTH = 3;
-export const GROUP_NAME_MAX_LENGTH = 30;
+const GROUP_NAME_MIN_LENGTH = 3;
+const GROUP_NAME_MAX_LENGTH = 30;
 export const MAX_GROUP_MEMBERS = 100;
 export const MAX_GROUPS_PER_USER = 10;
 export const INVITE_CODE_LENGTH = 8;

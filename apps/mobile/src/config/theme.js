@@ -36,7 +36,7 @@ export const colors = {
   bronze: '#D9955F',
 };
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24 };
 
 // No name here may also name a colour: Tamagui resolves a token from the theme first.
 export const radii = { sm: 6, field: 12, button: 14, panel: 16, dialog: 18, hero: 24, round: 999 };

@@ -8,9 +8,12 @@ const numberFormat = new Intl.NumberFormat('en-US');
 
 export const formatNumber = (value) => numberFormat.format(value);
 
+export const pluralizeNoun = (count, singular, plural = `${singular}s`) =>
+  count === 1 ? singular : plural;
+
 /** `formatCount(1, 'rep')` is "1 rep"; `formatCount(1200, 'rep')` is "1,200 reps". */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count, singular, plural) {
+  return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
 }
 
 /** Formats whole seconds as m:ss, or as h:mm:ss from one hour. */

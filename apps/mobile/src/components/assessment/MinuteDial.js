@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 
@@ -7,7 +8,7 @@ import { Column, Text } from '../ui';
 
 const DIAL_STYLE = { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' };
 
-const TICKS = Array.from({ length: MAX_TEST_SECONDS }, (_, index) => {
+const TICKS = times(MAX_TEST_SECONDS, (index) => {
   const second = index + 1;
   const progress = second / MAX_TEST_SECONDS;
   const isLast = second === MAX_TEST_SECONDS;

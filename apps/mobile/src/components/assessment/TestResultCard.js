@@ -1,3 +1,4 @@
+import { pluralizeNoun } from '../../utils/format';
 import { Column, Heading, HeroCard, Text } from '../ui';
 import { MinuteDial } from './MinuteDial';
 
@@ -14,7 +15,7 @@ export function TestResultCard({ session }) {
   const { totalReps } = session;
   return (
     <HeroCard flexDirection="row" alignItems="center" gap="$lg" padding="$lg">
-      <MinuteDial size={DIAL_SIZE} value={totalReps} unit={totalReps === 1 ? 'rep' : 'reps'} />
+      <MinuteDial size={DIAL_SIZE} value={totalReps} unit={pluralizeNoun(totalReps, 'rep')} />
       <Column flex={1} gap="$xs">
         <Heading>{totalReps === 0 ? 'It’s a start' : 'Your baseline'}</Heading>
         <Text variant="caption" color="$textSecondary">

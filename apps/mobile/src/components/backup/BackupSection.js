@@ -4,10 +4,9 @@ import Upload from 'lucide-react-native/icons/upload';
 import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../../config/theme';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useExportBackup, useExportCsv, useImportBackup } from '../../hooks/backup/useBackup';
 import { Card, ListRow, Notice, Section } from '../ui';
-import { describeImportError, describeImportResult, getPlanConflictPrompt } from './importMessages';
+import { describeImportError, describeImportResult } from './importMessages';
 
 const describeExportError = (error) =>
   error.recordKey
@@ -15,12 +14,9 @@ const describeExportError = (error) =>
     : 'The file couldn’t be made. Check that there’s free storage, then try again.';
 
 export function BackupSection() {
-  const requestConfirmation = useConfirm();
   const exportBackup = useExportBackup();
   const exportCsv = useExportCsv();
-  const importBackup = useImportBackup({
-    confirmBackupPlan: (plans) => requestConfirmation(getPlanConflictPrompt(plans)),
-  });
+  const importBackup = useImportBackup();
 
   const mutations = [exportBackup, exportCsv, importBackup];
   const exportError = exportBackup.error ?? exportCsv.error;

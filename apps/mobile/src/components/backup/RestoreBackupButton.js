@@ -1,16 +1,12 @@
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useImportBackup } from '../../hooks/backup/useBackup';
 import { Button, Notice } from '../ui';
-import { describeImportError, describeImportResult, getPlanConflictPrompt } from './importMessages';
+import { describeImportError, describeImportResult } from './importMessages';
 
 /** Imports a backup during onboarding, and then calls `onRestored`. */
 export function RestoreBackupButton({ onRestored }) {
-  const requestConfirmation = useConfirm();
   const showToast = useToast();
-  const importBackup = useImportBackup({
-    confirmBackupPlan: (plans) => requestConfirmation(getPlanConflictPrompt(plans)),
-  });
+  const importBackup = useImportBackup();
 
   function handleImported(result) {
     if (!result) return;

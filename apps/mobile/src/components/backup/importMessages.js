@@ -54,12 +54,3 @@ export function describeImportResult(result) {
     .filter(Boolean)
     .join(' ');
 }
-
-const describePlan = ({ week, day }) => `week ${week}, day ${day}`;
-
-export const getPlanConflictPrompt = ({ localPlan, backupPlan }) => ({
-  title: 'Which plan do you want?',
-  message: `The backup’s plan is at ${describePlan(backupPlan)}. Your current plan is at ${describePlan(localPlan)}. You keep all your workouts either way.`,
-  confirmLabel: 'Use the backup’s plan',
-  cancelLabel: 'Keep my current plan',
-});

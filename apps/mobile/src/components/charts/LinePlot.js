@@ -6,7 +6,7 @@ import { getAxisProps } from './chartAxis';
 /** Joins the points that have a value, and passes over those whose value is null. */
 export const LinePlot = memo(function LinePlot({ points, width, color }) {
   const slotWidth = width / points.length;
-  const slotIndexes = points.flatMap(({ value }, index) => (value === null ? [] : index));
+  const slotIndexes = [...points.keys()].filter((index) => points[index].value !== null);
   const data = slotIndexes.map((slotIndex, index) => ({
     value: points[slotIndex].value,
     dataPointColor: points[slotIndex].color ?? color,

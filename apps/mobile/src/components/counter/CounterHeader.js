@@ -1,7 +1,6 @@
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 
-import { Column, IconButton, ProgressBar } from '../ui';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { Column, IconButton, ProgressBar, ScreenHeader } from '../ui';
 
 export function CounterHeader({ title, progress, onSwitchCamera }) {
   return (

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -48,7 +48,7 @@ export function DeleteSessionButton({ session, onDeleted }) {
   return (
     <IconButton
       label="Delete workout"
-      icon={Trash2}
+      icon={Trash}
       disabled={deleteSession.isPending || deleteSessionMedia.isPending}
       onPress={handlePress}
     />

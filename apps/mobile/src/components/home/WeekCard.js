@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { listActiveDays, selectDayRange, sumReps } from '../../domain/progress/activeDays';
+import { selectActiveDays, selectDayRange, sumReps } from '../../domain/progress/activeDays';
 import { formatDayAs } from '../../domain/progress/calendarDay';
 import { getPeriod, listPeriods } from '../../domain/progress/periods';
 import { useCurrentStreak } from '../../hooks/sessions/useCurrentStreak';
@@ -14,7 +14,7 @@ export function WeekCard({ summaries, today }) {
   const streak = useCurrentStreak();
 
   const week = getPeriod('week', today);
-  const activeDays = listActiveDays(selectDayRange(summaries, week));
+  const activeDays = selectActiveDays(summaries, week);
   const bars = listPeriods('day', week).map((period) => {
     const value = sumReps(selectDayRange(activeDays, period));
     return {

@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
 import { memo, useMemo } from 'react';
 import { FlatList } from 'react-native';
 
 import { listGridRows } from '../../domain/journal/gridRows';
-import { parseDay } from '../../domain/progress/calendarDay';
+import { formatDayAs } from '../../domain/progress/calendarDay';
 import { useTabBarLayout } from '../../hooks/app/useTabBarLayout';
 import { Column, Heading, Row, Text } from '../ui';
 import { formatMediaCounts } from './mediaText';
@@ -14,12 +13,12 @@ const INITIAL_ROW_COUNT = 6;
 const BATCH_ROW_COUNT = 3;
 const RENDERED_SCREEN_COUNT = 5;
 
-const formatTileDay = ({ day }) => format(parseDay(day), 'EEE d');
+const formatTileDay = ({ day }) => formatDayAs(day, 'EEE d');
 
 function MonthHeading({ items }) {
   return (
     <Row flexWrap="wrap" justifyContent="space-between" columnGap="$sm" paddingTop="$sm">
-      <Heading variant="strong">{format(parseDay(items[0].day), 'MMMM yyyy')}</Heading>
+      <Heading variant="strong">{formatDayAs(items[0].day, 'MMMM yyyy')}</Heading>
       <Text variant="caption">{formatMediaCounts(items)}</Text>
     </Row>
   );

@@ -3,8 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToday } from '../../hooks/app/useToday';
 import { formatDay } from '../../utils/format';
-import { Column, ContentColumn } from '../ui';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { Column, ContentColumn, ScreenHeader } from '../ui';
 import { MediaPager } from './MediaPager';
 import { MediaToolbar } from './MediaToolbar';
 import { MediaWorkoutLink } from './MediaWorkoutLink';

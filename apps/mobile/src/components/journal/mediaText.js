@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
 import countBy from 'lodash/countBy';
 
 import { MEDIA_KIND_NAMES } from '../../domain/journal/mediaItem';
-import { parseDay } from '../../domain/progress/calendarDay';
+import { formatDayAs } from '../../domain/progress/calendarDay';
 import { formatCount } from '../../utils/format';
 
 export const JOURNAL_UNAVAILABLE_MESSAGE = 'This build of Upcurl can’t store photos or clips.';
@@ -11,7 +10,7 @@ export const getMediaNoun = (kind) => MEDIA_KIND_NAMES[kind].toLowerCase();
 
 /** For example "Clip, 8 January 2027, 12 seconds". */
 export function describeMediaItem({ kind, day, durationSec }) {
-  const description = `${MEDIA_KIND_NAMES[kind]}, ${format(parseDay(day), 'd MMMM yyyy')}`;
+  const description = `${MEDIA_KIND_NAMES[kind]}, ${formatDayAs(day, 'd MMMM yyyy')}`;
   return kind === 'video' ? `${description}, ${formatCount(durationSec, 'second')}` : description;
 }
 

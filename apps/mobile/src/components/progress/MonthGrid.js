@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '../../domain/progress/activityCalendar';
+import { DAYS_PER_WEEK } from '../../domain/progress/calendarDay';
 import { Column, Row, Text } from '../ui';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];

@@ -2,8 +2,7 @@ import partition from 'lodash/partition';
 import { Path, Svg } from 'react-native-svg';
 
 import { colors } from '../../config/theme';
-import { DAYS_PER_WEEK } from '../../domain/progress/activityCalendar';
-import { formatDayAs } from '../../domain/progress/calendarDay';
+import { DAYS_PER_WEEK, formatDayAs } from '../../domain/progress/calendarDay';
 import { Column, Text } from '../ui';
 
 const MAX_ROW_COUNT = 6;

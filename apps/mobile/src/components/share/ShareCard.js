@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { colors, spacing } from '../../config/theme';
 import { formatDayAs } from '../../domain/progress/calendarDay';
 import { getWorkoutName } from '../../domain/workouts/workout';
-import { formatCount, formatDuration, formatNumber } from '../../utils/format';
+import { formatCount, formatDuration, formatNumber, pluralizeNoun } from '../../utils/format';
 import { Column, Logo, Row, Text } from '../ui';
 import { RepBurst } from './RepBurst';
 
@@ -40,7 +40,7 @@ export function ShareCard({ ref, session, width }) {
       <Column>
         <Row alignItems="baseline" flexWrap="wrap" columnGap="$sm">
           <Text variant="display">{formatNumber(session.totalReps)}</Text>
-          <Text variant="heading">{session.totalReps === 1 ? 'sit-up' : 'sit-ups'}</Text>
+          <Text variant="heading">{pluralizeNoun(session.totalReps, 'sit-up')}</Text>
         </Row>
         <Text variant="strong">{getWorkoutName(session)}</Text>
         <Text variant="caption">{details.join(' · ')}</Text>

@@ -37,12 +37,12 @@ export const ScreenFooter = ({ children }) => (
 );
 
 /** A screen above the tabs: a back header when it has a `title`, and a `footer` pinned above the keyboard. */
-export function Screen({ title, headerRight, onBack, footer, scrolls, children }) {
+export function Screen({ title, headerRight, footer, scrolls, children }) {
   return (
     // Android draws edge to edge and does not resize the window, so it needs padding like iOS.
     <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
       <SafeAreaCanvas>
-        {title ? <ScreenHeader title={title} right={headerRight} onBack={onBack} /> : null}
+        {title ? <ScreenHeader title={title} right={headerRight} /> : null}
         <ScreenBody scrolls={scrolls}>{children}</ScreenBody>
         {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </SafeAreaCanvas>

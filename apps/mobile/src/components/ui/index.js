@@ -19,6 +19,7 @@ export { ProgressBar } from './ProgressBar';
 export { QueryBoundary } from './QueryBoundary';
 export { SafeAreaCanvas } from './SafeAreaCanvas';
 export { Screen, ScreenBody, ScreenFooter } from './Screen';
+export { ScreenHeader } from './ScreenHeader';
 export { Section } from './Section';
 export { Sheet, SheetFrame } from './Sheet';
 export { StatGrid, StatTile, useTileStyle } from './StatTile';

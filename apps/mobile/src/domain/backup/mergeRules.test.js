@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
@@ -113,7 +114,7 @@ test.each([
   ['sessions', MAX_SESSIONS_PER_MONTH, 'tooManySessions'],
   ['customWorkouts', MAX_STORED_CUSTOM_WORKOUTS, 'tooManyCustomWorkouts'],
 ])('merged %s past %i are refused', (field, limit, code) => {
-  const [localItem, ...backupItems] = Array.from({ length: limit + 1 }, (_, index) => ({
+  const [localItem, ...backupItems] = times(limit + 1, (index) => ({
     id: String(index),
     day: '2027-01-08',
   }));

@@ -2,8 +2,16 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 
-export const toPublicProfile = (profile) =>
-  pick(profile, ['displayName', 'country', 'level', 'socialLinks']);
+import { profileSchema } from '../profile/profile';
+
+export const publicProfileSchema = profileSchema.pick({
+  displayName: true,
+  country: true,
+  level: true,
+  socialLinks: true,
+});
+
+export const toPublicProfile = (profile) => pick(profile, Object.keys(publicProfileSchema.shape));
 
 const getChangedFields = (previous, next) =>
   pickBy(toPublicProfile(next), (value, field) => !isEqual(value, previous[field]));

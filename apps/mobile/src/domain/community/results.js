@@ -1,12 +1,11 @@
 import { MAX_TEST_REPS } from '@upcurl/functions/shared/leaderboard';
 import { getPeriodKey } from '@upcurl/functions/shared/periods';
 
+import { isUnpausedMaxTest } from '../sessions/session';
 import { isMaxTest } from '../workouts/workout';
 
 // A mate's one rankUp links to the first board that is written, so the longest period goes first.
 const PERIODS_IN_UPLOAD_ORDER = ['all', 'month', 'week'];
-
-const isRankedTest = (session) => isMaxTest(session) && !session.wasPaused;
 
 export const isPlausibleSession = (session) =>
   !isMaxTest(session) || session.maxSetReps <= MAX_TEST_REPS;
@@ -14,7 +13,7 @@ export const isPlausibleSession = (session) =>
 function getMetricValues(session) {
   if (!session.verified || session.imported) return [];
   return [
-    { metric: 'maxReps', value: isRankedTest(session) ? session.maxSetReps : 0 },
+    { metric: 'maxReps', value: isUnpausedMaxTest(session) ? session.maxSetReps : 0 },
     { metric: 'totalReps', value: session.type === 'assessment' ? 0 : session.totalReps },
   ].filter(({ value }) => value > 0);
 }

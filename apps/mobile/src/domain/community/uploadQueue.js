@@ -2,6 +2,7 @@ import { METRICS } from '@upcurl/functions/shared/leaderboard';
 import { getPeriodEnd, PERIODS } from '@upcurl/functions/shared/periods';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import takeRight from 'lodash/takeRight';
 import { z } from 'zod';
 
 import { getSessionResults, isPlausibleSession, isRankableSession } from './results';
@@ -102,9 +103,13 @@ function removeResult(results, sentResult) {
 
 function addSentSubtotal(sentSubtotals, { metric, period, periodKey, value }) {
   if (metric !== 'totalReps') return sentSubtotals;
-  const latestEntries = sortBy(Object.entries(sentSubtotals[period] ?? {}), ([key]) => key)
-    .filter(([key]) => key !== periodKey)
-    .slice(1 - SENT_SUBTOTALS_PER_PERIOD);
+  const otherEntries = Object.entries(sentSubtotals[period] ?? {}).filter(
+    ([key]) => key !== periodKey,
+  );
+  const latestEntries = takeRight(
+    sortBy(otherEntries, ([key]) => key),
+    SENT_SUBTOTALS_PER_PERIOD - 1,
+  );
   return {
     ...sentSubtotals,
     [period]: { ...Object.fromEntries(latestEntries), [periodKey]: value },

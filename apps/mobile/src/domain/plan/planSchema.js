@@ -1,13 +1,12 @@
 import { levelSchema } from '@upcurl/functions/shared/profile';
 import { z } from 'zod';
 
-import { MAX_ATTEMPTS_PER_SESSION } from '../sessions/session';
+import { MAX_ATTEMPTS_PER_SESSION, repCountSchema } from '../sessions/session';
 import { idSchema, workoutSchema } from '../workouts/workout';
 import { LEVEL_SETTINGS, MIN_TARGET_REPS } from './targets';
 
 export const WORKOUTS_PER_WEEK = 7;
 
-const repCountSchema = z.int().nonnegative().max(MAX_ATTEMPTS_PER_SESSION);
 const targetListSchema = z.array(z.number().min(MIN_TARGET_REPS).max(MAX_ATTEMPTS_PER_SESSION));
 
 const plannedSessionSchema = z.object({

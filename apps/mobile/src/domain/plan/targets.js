@@ -4,6 +4,7 @@
 // Its `week` is null for a workout outside the plan.
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
+import times from 'lodash/times';
 
 import { buildDescendingBlocks, buildEmomBlocks, buildTabataBlocks } from '../workouts/formats';
 import { MAX_TEST_WORKOUT } from '../workouts/workout';
@@ -38,7 +39,7 @@ const MAX_PACE_RPM = 100;
 function interpolateRatios({ first, last }, level) {
   const { setCount } = LEVEL_SETTINGS[level];
   const step = (last - first) / (setCount - 1);
-  return Array.from({ length: setCount }, (_, index) => first + index * step);
+  return times(setCount, (index) => first + index * step);
 }
 
 /** Returns the whole reps within 40–60% of the baseline, or those on either side if there are none. */

@@ -28,7 +28,7 @@ export const settingsSchema = z.object({
   hasOnboarded: z.boolean(),
   isVoiceEnabled: z.boolean(),
   // 'extra' is the entry's extraVideoSource.
-  cameraId: z.enum(['front', 'back', 'extra']).default('front'),
+  cameraId: z.enum(['front', 'back', 'extra']),
 });
 
 export const DEFAULT_SETTINGS = { hasOnboarded: false, isVoiceEnabled: true, cameraId: 'front' };

@@ -3,10 +3,8 @@ import min from 'lodash/min';
 import range from 'lodash/range';
 
 import { selectActiveDays } from './activeDays';
-import { getMonthKey, parseDay } from './calendarDay';
+import { DAYS_PER_WEEK, getMonthKey, parseDay } from './calendarDay';
 import { getEarlierMonth, listPeriods } from './periods';
-
-export const DAYS_PER_WEEK = 7;
 
 /** A year shows its own months, all time the latest 12, and a week or a month its latest one. */
 function listCalendarMonths(period, today) {

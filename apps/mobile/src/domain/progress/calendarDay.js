@@ -7,6 +7,8 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
+export const DAYS_PER_WEEK = 7;
+
 export const toDay = (time) => formatISO(time, { representation: 'date' });
 
 /** Returns the Date at which `day` starts in the local time zone. */

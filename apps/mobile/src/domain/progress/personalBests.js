@@ -1,8 +1,7 @@
 import maxBy from 'lodash/maxBy';
 
 import { formatCount, formatNumber } from '../../utils/format';
-import { selectTrainingSessions } from '../sessions/session';
-import { isMaxTest } from '../workouts/workout';
+import { isUnpausedMaxTest, selectTrainingSessions } from '../sessions/session';
 import { listActiveDays } from './activeDays';
 import { memoizeByReference } from './memoizeByReference';
 
@@ -23,12 +22,8 @@ function findBestDay(summaries, field) {
   return bestDay && { value: bestDay[field], session: maxBy(bestDay.sessions, 'startedAt') };
 }
 
-// A pause is rest that the test does not allow.
 const findMaxTestRecord = (summaries) =>
-  findBestSession(
-    summaries.filter((summary) => isMaxTest(summary) && !summary.wasPaused),
-    ({ totalReps }) => totalReps,
-  );
+  findBestSession(summaries.filter(isUnpausedMaxTest), ({ totalReps }) => totalReps);
 
 const formatReps = (value) => formatCount(value, 'rep');
 

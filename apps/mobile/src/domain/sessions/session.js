@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, workoutSchema } from '../workouts/workout';
+import { idSchema, isMaxTest, workoutSchema } from '../workouts/workout';
 
 // Keeps a stored session under 1 MB. Android cannot read back an AsyncStorage value over 2 MB.
 export const MAX_ATTEMPTS_PER_SESSION = 10_000;
@@ -8,8 +8,8 @@ export const MAX_ATTEMPTS_PER_SESSION = 10_000;
 const MAX_SETS_PER_SESSION = 100;
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
-const countSchema = z.int().nonnegative();
-const repCountSchema = countSchema.max(MAX_ATTEMPTS_PER_SESSION);
+export const countSchema = z.int().nonnegative();
+export const repCountSchema = countSchema.max(MAX_ATTEMPTS_PER_SESSION);
 
 /** One attempt. `t` is its end in unpaused workout time, in ms. A tapped rep has no angle. */
 export const repEventSchema = z.object({
@@ -57,6 +57,9 @@ export const toSessionSummary = ({ sets, reps, ...summary }) => summary;
 export const isCountedRep = (rep) => rep.refusalReason === null;
 
 export const isTappedRep = (rep) => rep.minAngleDeg === null;
+
+/** Only these set a best or rank, because a pause is rest that the test does not allow. */
+export const isUnpausedMaxTest = (session) => isMaxTest(session) && !session.wasPaused;
 
 /** Returns the sessions that count towards the streak and totals: all but assessments. */
 export const selectTrainingSessions = (sessions) =>

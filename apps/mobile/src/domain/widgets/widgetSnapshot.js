@@ -1,17 +1,14 @@
 import times from 'lodash/times';
 import { z } from 'zod';
 
-import { listActiveDays, selectDayRange } from '../progress/activeDays';
-import { addDaysToDay } from '../progress/calendarDay';
+import { selectActiveDays } from '../progress/activeDays';
+import { addDaysToDay, DAYS_PER_WEEK } from '../progress/calendarDay';
 import { getPeriod } from '../progress/periods';
 import { getCurrentStreak } from '../progress/streak';
 import { getRepTotals } from '../progress/totals';
+import { countSchema } from '../sessions/session';
 import { describeWorkout } from '../workouts/describeWorkout';
 import { getWorkoutName } from '../workouts/workout';
-
-const DAYS_PER_WEEK = 7;
-
-const countSchema = z.int().nonnegative();
 
 export const widgetSnapshotSchema = z.object({
   day: z.iso.date(),
@@ -25,7 +22,7 @@ export const widgetSnapshotSchema = z.object({
 
 function getWeekActivity(summaries, day) {
   const week = getPeriod('week', day);
-  const activeDays = selectDayRange(listActiveDays(summaries), week).map((entry) => entry.day);
+  const activeDays = selectActiveDays(summaries, week).map((entry) => entry.day);
   return times(DAYS_PER_WEEK, (index) => activeDays.includes(addDaysToDay(week.firstDay, index)));
 }
 

@@ -1,4 +1,3 @@
-import findLast from 'lodash/findLast';
 import uniq from 'lodash/uniq';
 
 import { addDaysToDay } from '../progress/calendarDay';
@@ -28,4 +27,4 @@ export function createWidgetTimeline(widgetData, today) {
 
 /** Returns the snapshot that holds on `day`, or the first one if the clock was set back before it. */
 export const selectSnapshot = (timeline, day) =>
-  findLast(timeline, (snapshot) => snapshot.day <= day) ?? timeline[0];
+  timeline.findLast((snapshot) => snapshot.day <= day) ?? timeline[0];

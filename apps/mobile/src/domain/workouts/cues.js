@@ -12,7 +12,7 @@ import {
   hasProgress,
 } from './workoutRun';
 
-export const MAX_SPOKEN_REPS = 300;
+const MAX_SPOKEN_REPS = 300;
 export const IDLE_WARNING_SEC = 8;
 
 const FINAL_SECOND_TEXTS = { 3: 'Three', 2: 'Two', 1: 'One' };

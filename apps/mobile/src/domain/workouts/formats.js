@@ -1,3 +1,5 @@
+import times from 'lodash/times';
+
 const EMOM_ROUND_SECONDS = 60;
 const TABATA_ROUND_COUNT = 8;
 const TABATA_WORK_SECONDS = 20;
@@ -14,7 +16,7 @@ export function buildDescendingBlocks(setTargets, restSeconds) {
 
 /** Has no rest blocks: the engine turns the remainder of each minute into rest. */
 export function buildEmomBlocks(targetReps, roundCount) {
-  return Array.from({ length: roundCount }, () => ({
+  return times(roundCount, () => ({
     kind: 'time',
     seconds: EMOM_ROUND_SECONDS,
     targetReps,
@@ -22,7 +24,7 @@ export function buildEmomBlocks(targetReps, roundCount) {
 }
 
 export function buildTabataBlocks(targetReps) {
-  return Array.from({ length: TABATA_ROUND_COUNT }, () => [
+  return times(TABATA_ROUND_COUNT, () => [
     { kind: 'time', seconds: TABATA_WORK_SECONDS, targetReps },
     { kind: 'rest', seconds: TABATA_REST_SECONDS },
   ]).flat();

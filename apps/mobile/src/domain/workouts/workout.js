@@ -18,7 +18,7 @@ export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 const positiveIntegerSchema = z.int().positive();
 
 /** A `reps` block without `targetReps` runs until the user ends it. */
-export const blockSchema = z.discriminatedUnion('kind', [
+const blockSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('reps'), targetReps: positiveIntegerSchema.optional() }),
   z.object({
     kind: z.literal('time'),

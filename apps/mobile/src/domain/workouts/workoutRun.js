@@ -1,19 +1,17 @@
 import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 
-import { sessionSchema } from '../sessions/session';
+import { countSchema, sessionSchema } from '../sessions/session';
 import { selectWorkBlocks } from './describeWorkout';
 import { workoutSchema } from './workout';
-
-const nonNegativeIntegerSchema = z.int().nonnegative();
 
 /** The set or rest under way. Its times are workout time. `endMs` is null when only the user ends it. */
 const intervalSchema = z.object({
   kind: z.enum(['work', 'rest']),
-  blockIndex: nonNegativeIntegerSchema,
-  startMs: nonNegativeIntegerSchema,
-  endMs: nonNegativeIntegerSchema.nullable(),
-  repCount: nonNegativeIntegerSchema,
+  blockIndex: countSchema,
+  startMs: countSchema,
+  endMs: countSchema.nullable(),
+  repCount: countSchema,
 });
 
 /** A run is the engine's whole state for one workout. The draft stores it as it is. */
@@ -32,9 +30,9 @@ export const workoutRunSchema = sessionSchema
     status: z.enum(['setup', 'countdown', 'running', 'paused', 'finished']),
     // The monotonic timestamp of the last event.
     clockMs: z.int(),
-    countdownMs: nonNegativeIntegerSchema,
+    countdownMs: countSchema,
     // Workout time, which advances only while the status is 'running'.
-    elapsedMs: nonNegativeIntegerSchema,
+    elapsedMs: countSchema,
     interval: intervalSchema,
   })
   .refine(({ interval, workout }) => interval.blockIndex < workout.blocks.length, {

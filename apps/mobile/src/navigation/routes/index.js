@@ -1,4 +1,5 @@
 import { communityRoutes } from './communityRoutes';
+import { creatorRoutes } from './creatorRoutes';
 import { journalRoutes } from './journalRoutes';
 import { progressRoutes } from './progressRoutes';
 import { settingsRoutes } from './settingsRoutes';
@@ -16,6 +17,7 @@ import { workoutRoutes } from './workoutRoutes';
 export const stackRoutes = [
   ...workoutRoutes,
   ...trainingRoutes,
+  ...creatorRoutes,
   ...settingsRoutes,
   ...progressRoutes,
   ...journalRoutes,

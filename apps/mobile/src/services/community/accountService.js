@@ -2,8 +2,11 @@ import { Mutex } from 'async-mutex';
 import isEmpty from 'lodash/isEmpty';
 import { z } from 'zod';
 
-import { mergeProfiles, toPublicProfile } from '../../domain/community/publicProfile';
-import { profileSchema } from '../../domain/profile/profile';
+import {
+  mergeProfiles,
+  publicProfileSchema,
+  toPublicProfile,
+} from '../../domain/community/publicProfile';
 import { profileService } from '../profile/profileService';
 import { recordStore } from '../storage/recordStore';
 import { communityCache } from './communityCache';
@@ -14,7 +17,7 @@ const accountSchema = z.object({
   // Mirrors Firebase Auth, so that start-up knows a guest without loading the SDK.
   user: z.object({ id: z.string(), email: z.string() }).nullable(),
   // The public profile that this phone and the server last agreed on.
-  syncedProfile: z.object(toPublicProfile(profileSchema.shape)).nullable(),
+  syncedProfile: publicProfileSchema.nullable(),
   isDeletionStarted: z.boolean(),
   // The account that this phone's workouts upload to. Any other is asked first.
   historyOwnerId: z.string().nullable(),
@@ -84,12 +87,11 @@ class AccountService {
         account.syncedProfile,
       );
       if (!syncedProfile) await backend.auth.reloadUser();
-      const changes = syncedProfile ? { syncedProfile } : {};
+      const changes = syncedProfile
+        ? { syncedProfile, isDeletionStarted: false }
+        : { isDeletionStarted: true };
       // The user may have signed out during the requests.
-      return updateAccount(
-        ({ user }) =>
-          user?.id === account.user.id && { ...changes, isDeletionStarted: !syncedProfile },
-      );
+      return updateAccount(({ user }) => (user?.id === account.user.id ? changes : {}));
     });
   }
 

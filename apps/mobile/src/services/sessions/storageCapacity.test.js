@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { Buffer } from 'node:buffer';
 import { createRequire } from 'node:module';
 
@@ -35,9 +36,7 @@ const getLargestValueBytes = () => Math.max(...listByteCounts(storedValues));
 
 function replaceSessions(count, getFields) {
   storedValues.clear();
-  return sessionService.addSessions(
-    Array.from({ length: count }, (_, index) => buildSession(getFields(index))),
-  );
+  return sessionService.addSessions(times(count, (index) => buildSession(getFields(index))));
 }
 
 const storeDailyWorkouts = (dayCount) =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 export const KEY_PREFIX = 'upcurl:';
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });

@@ -1,6 +1,6 @@
 import { REPORT_REASONS } from '@upcurl/functions/shared/chat';
 import Flag from 'lucide-react-native/icons/flag';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { colors } from '../../../config/theme';
 import { getMemberName } from '../../../domain/community/members';
@@ -45,7 +45,7 @@ export function MessageSheet({ group, sheet: { item: message, closeThen, modalPr
       {isOwn ? (
         <Card variant="list">
           <ListRow
-            icon={Trash2}
+            icon={Trash}
             title="Delete for everyone"
             color={colors.error}
             trailing={null}
