@@ -2,10 +2,10 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const SOURCE = './apps/mobile/src';
+const SOURCE_DIRECTORY = './apps/mobile/src';
 const VIEW_LAYERS = ['screens', 'navigation', 'components'];
 
-const resolveLayers = (layers) => layers.map((layer) => `${SOURCE}/${layer}`);
+const resolveLayers = (layers) => layers.map((layer) => `${SOURCE_DIRECTORY}/${layer}`);
 
 const forbidLayerImports = (targets, sources) => ({
   target: resolveLayers(targets),

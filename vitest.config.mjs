@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-const GENERATED = ['**/node_modules/**', '**/dist/**'];
+const GENERATED_FILE_PATTERNS = ['**/node_modules/**', '**/dist/**'];
 
 export default defineConfig({
   test: {
@@ -10,7 +10,7 @@ export default defineConfig({
           name: 'unit',
           include: ['**/*.test.{js,mjs}'],
           exclude: [
-            ...GENERATED,
+            ...GENERATED_FILE_PATTERNS,
             '**/*.emulator.test.js',
             '**/*.native.test.js',
             'tests/release/**',
@@ -23,7 +23,7 @@ export default defineConfig({
         test: {
           name: 'emulator',
           include: ['**/*.emulator.test.js'],
-          exclude: GENERATED,
+          exclude: GENERATED_FILE_PATTERNS,
           // The files share one emulator and clear its data.
           fileParallelism: false,
           testTimeout: 60_000,

@@ -10,19 +10,19 @@ const { values: options } = parseArgs({
   options: { lan: { type: 'boolean' }, port: { type: 'string', default: '8081' } },
 });
 
-const shutdown = new AbortController();
+const shutdownController = new AbortController();
 for (const eventName of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
-  process.on(eventName, () => shutdown.abort());
+  process.on(eventName, () => shutdownController.abort());
 }
 
 /** Resolves with whether the community is available. */
 async function startCommunity() {
   console.log('Starting the Firebase emulators…');
   try {
-    await startEmulators({ isLan: options.lan, signal: shutdown.signal });
+    await startEmulators({ isLan: options.lan, signal: shutdownController.signal });
     await seedCommunity();
   } catch (error) {
-    if (!shutdown.signal.aborted) {
+    if (!shutdownController.signal.aborted) {
       console.warn(`${error.message}\nRunning the guest app, without the community.`);
     }
     return false;
@@ -44,13 +44,13 @@ function startExpo(hasCommunity) {
       EXPO_PUBLIC_EMULATORS: hasCommunity ? 'on' : 'off',
     },
   });
-  shutdown.signal.addEventListener('abort', () => expo.kill());
+  shutdownController.signal.addEventListener('abort', () => expo.kill());
   expo.on('exit', (exitCode) => {
     process.exitCode = exitCode ?? 0;
-    shutdown.abort();
+    shutdownController.abort();
   });
 }
 
 startCommunity().then((hasCommunity) => {
-  if (!shutdown.signal.aborted) startExpo(hasCommunity);
+  if (!shutdownController.signal.aborted) startExpo(hasCommunity);
 });

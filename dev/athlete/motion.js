@@ -17,14 +17,14 @@ export const LYING_POSTURE = {
  * @property {(progress: number) => import('./figure').Posture} getPosture Progress runs from 0 to 1.
  */
 
-function blendPostures(from, to, weight) {
-  const blend = (start, end) => start + (end - start) * weight;
+function interpolatePostures(from, to, weight) {
+  const interpolateValue = (start, end) => start + (end - start) * weight;
   return {
-    hip: { x: blend(from.hip.x, to.hip.x), y: blend(from.hip.y, to.hip.y) },
-    torsoDeg: blend(from.torsoDeg, to.torsoDeg),
-    thighDeg: blend(from.thighDeg, to.thighDeg),
-    shinDeg: blend(from.shinDeg, to.shinDeg),
-    neckFlexionDeg: blend(from.neckFlexionDeg, to.neckFlexionDeg),
+    hip: { x: interpolateValue(from.hip.x, to.hip.x), y: interpolateValue(from.hip.y, to.hip.y) },
+    torsoDeg: interpolateValue(from.torsoDeg, to.torsoDeg),
+    thighDeg: interpolateValue(from.thighDeg, to.thighDeg),
+    shinDeg: interpolateValue(from.shinDeg, to.shinDeg),
+    neckFlexionDeg: interpolateValue(from.neckFlexionDeg, to.neckFlexionDeg),
   };
 }
 
@@ -35,11 +35,17 @@ export function createHold(durationMs, posture = LYING_POSTURE) {
 }
 
 export function createTransition(from, to, durationMs) {
-  return { durationMs, getPosture: (progress) => blendPostures(from, to, easeInOut(progress)) };
+  return {
+    durationMs,
+    getPosture: (progress) => interpolatePostures(from, to, easeInOut(progress)),
+  };
 }
 
 export function createRoundTrip(from, to, durationMs) {
-  return { durationMs, getPosture: (progress) => blendPostures(from, to, easeInOut(2 * progress)) };
+  return {
+    durationMs,
+    getPosture: (progress) => interpolatePostures(from, to, easeInOut(2 * progress)),
+  };
 }
 
 /** Returns a routine of `repCount` sit-ups, each followed by `restMs` on the floor. */

@@ -17,7 +17,7 @@ import {
 } from './support/isolatedProject.js';
 
 const groupId = 'crew';
-const readCrew = () => readDocument('groups/crew');
+const readGroup = () => readDocument('groups/crew');
 const getInviteLifetimeDays = (group) => (group.inviteExpiresAt.toMillis() - Date.now()) / DAY_MS;
 
 beforeEach(async () => {
@@ -31,7 +31,7 @@ beforeEach(async () => {
 });
 
 describe('createGroup', () => {
-  async function createAndRead(userId, input = { name: 'Night owls' }) {
+  async function createAndReadGroup(userId, input = { name: 'Night owls' }) {
     const response = await callAs(userId, createGroup, input);
     return readDocument(`groups/${response.groupId}`);
   }
@@ -39,7 +39,7 @@ describe('createGroup', () => {
   test.each(['owner', 'member', 'stranger'])(
     'makes %s the owner of a new group',
     async (userId) => {
-      expect(await createAndRead(userId, { name: ' Night owls ' })).toMatchObject({
+      expect(await createAndReadGroup(userId, { name: ' Night owls ' })).toMatchObject({
         name: 'Night owls',
         ownerId: userId,
         memberIds: [userId],
@@ -49,13 +49,17 @@ describe('createGroup', () => {
   );
 
   test('gives the group a legible invite code that lasts 14 days', async () => {
-    const group = await createAndRead('stranger');
+    const group = await createAndReadGroup('stranger');
     expect(group.inviteCode).toMatch(/^[A-HJKMNP-Z2-9]{8}$/);
     expect(getInviteLifetimeDays(group)).toBeCloseTo(14, 2);
   });
 
   test('drops roles and premium fields from the input', async () => {
-    const group = await createAndRead('member', { name: 'Owls', ownerId: 'owner', premium: true });
+    const group = await createAndReadGroup('member', {
+      name: 'Owls',
+      ownerId: 'owner',
+      premium: true,
+    });
     expect(group.ownerId).toBe('member');
     expect(group).not.toHaveProperty('premium');
   });
@@ -71,32 +75,35 @@ describe('createGroup', () => {
     [null, 'signedOut'],
     ['deleted', 'profileMissing'],
   ])('refuses caller %s with %s', async (userId, reason) => {
-    await expect(createAndRead(userId)).rejects.toMatchObject(buildRefusal(reason));
+    await expect(createAndReadGroup(userId)).rejects.toMatchObject(buildRefusal(reason));
   });
 
   test('refuses a caller who is in the most groups allowed', async () => {
-    for (let count = 0; count < MAX_GROUPS_PER_USER; count += 1) await createAndRead('stranger');
-    await expect(createAndRead('stranger')).rejects.toMatchObject(buildRefusal('tooManyGroups'));
+    for (let count = 0; count < MAX_GROUPS_PER_USER; count += 1)
+      await createAndReadGroup('stranger');
+    await expect(createAndReadGroup('stranger')).rejects.toMatchObject(
+      buildRefusal('tooManyGroups'),
+    );
   });
 });
 
 describe('leaveGroup', () => {
   test('removes a member and their copied profile', async () => {
     await callAs('member', leaveGroup, { groupId });
-    const group = await readCrew();
+    const group = await readGroup();
     expect(group).toMatchObject({ ownerId: 'owner', memberIds: ['owner', 'newest'] });
     expect(group.members).not.toHaveProperty('member');
   });
 
   test("hands an owner's group to the longest-standing member", async () => {
     await callAs('owner', leaveGroup, { groupId });
-    expect(await readCrew()).toMatchObject({ ownerId: 'member', memberIds: ['member', 'newest'] });
+    expect(await readGroup()).toMatchObject({ ownerId: 'member', memberIds: ['member', 'newest'] });
   });
 
   test('deletes the group when its last member leaves', async () => {
     await writeDocuments({ 'groups/crew': buildGroup(['owner']) });
     await callAs('owner', leaveGroup, { groupId });
-    expect(await readCrew()).toBeUndefined();
+    expect(await readGroup()).toBeUndefined();
   });
 
   test.each([
@@ -122,12 +129,12 @@ describe('onGroupDeleted', () => {
 describe('removeMember', () => {
   test('lets the owner remove a member', async () => {
     await callAs('owner', removeMember, { groupId, memberId: 'member' });
-    expect((await readCrew()).memberIds).toEqual(['owner', 'newest']);
+    expect((await readGroup()).memberIds).toEqual(['owner', 'newest']);
   });
 
   test('changes the invite code', async () => {
     await callAs('owner', removeMember, { groupId, memberId: 'member' });
-    expect((await readCrew()).inviteCode).not.toBe('ABCD2345');
+    expect((await readGroup()).inviteCode).not.toBe('ABCD2345');
   });
 
   test.each([
@@ -145,7 +152,7 @@ describe('removeMember', () => {
 describe('renewInvite', () => {
   test('gives the owner a new code that lasts 14 days', async () => {
     const { inviteCode } = await callAs('owner', renewInvite, { groupId });
-    const group = await readCrew();
+    const group = await readGroup();
     expect(inviteCode).not.toBe('ABCD2345');
     expect(group.inviteCode).toBe(inviteCode);
     expect(getInviteLifetimeDays(group)).toBeCloseTo(14, 2);

@@ -3,8 +3,8 @@ import { basename, join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import * as queries from '../src/shared/queries.js';
 
-const ROOT = join(import.meta.dirname, '../..');
-const readSource = (path) => readFileSync(join(ROOT, path), 'utf8');
+const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
+const readSource = (path) => readFileSync(join(ROOT_DIRECTORY, path), 'utf8');
 const indexConfig = JSON.parse(readSource('config/firebase/firestore.indexes.json'));
 
 const BOARDS = [null, 'SE'].flatMap((country) =>
@@ -53,26 +53,26 @@ function hasSingleFieldIndex({ collectionGroup, queryScope, sortOrder }, field) 
   );
 }
 
-function matchesCompositeIndex(required, { collectionGroup, queryScope, fields }) {
+function matchesCompositeIndex(requiredIndex, { collectionGroup, queryScope, fields }) {
   const prefixFields = fields.slice(0, -1).map((field) => field.fieldPath);
   return (
-    collectionGroup === required.collectionGroup &&
-    queryScope === required.queryScope &&
-    prefixFields.toSorted().join() === required.equalityFields.toSorted().join() &&
-    fields.at(-1).fieldPath === required.sortField &&
-    fields.at(-1).order === required.sortOrder
+    collectionGroup === requiredIndex.collectionGroup &&
+    queryScope === requiredIndex.queryScope &&
+    prefixFields.toSorted().join() === requiredIndex.equalityFields.toSorted().join() &&
+    fields.at(-1).fieldPath === requiredIndex.sortField &&
+    fields.at(-1).order === requiredIndex.sortOrder
   );
 }
 
 function isIndexed(spec) {
-  const required = describeRequiredIndex(spec);
-  const fields = [...required.equalityFields, required.sortField].filter(Boolean);
-  if (fields.length === 1) return hasSingleFieldIndex(required, fields[0]);
-  return indexConfig.indexes.some((index) => matchesCompositeIndex(required, index));
+  const requiredIndex = describeRequiredIndex(spec);
+  const fields = [...requiredIndex.equalityFields, requiredIndex.sortField].filter(Boolean);
+  if (fields.length === 1) return hasSingleFieldIndex(requiredIndex, fields[0]);
+  return indexConfig.indexes.some((index) => matchesCompositeIndex(requiredIndex, index));
 }
 
 function findSources(directory, pattern) {
-  return readdirSync(join(ROOT, directory), { recursive: true })
+  return readdirSync(join(ROOT_DIRECTORY, directory), { recursive: true })
     .filter((path) => path.endsWith('.js') && !path.endsWith('.test.js'))
     .filter((path) => pattern.test(readSource(join(directory, path))));
 }
@@ -85,7 +85,8 @@ describe('firestore.indexes.json', () => {
   test('has no composite index that no query uses', () => {
     const requiredIndexes = SPECS.map(([, spec]) => describeRequiredIndex(spec));
     const unusedIndexes = indexConfig.indexes.filter(
-      (index) => !requiredIndexes.some((required) => matchesCompositeIndex(required, index)),
+      (index) =>
+        !requiredIndexes.some((requiredIndex) => matchesCompositeIndex(requiredIndex, index)),
     );
     expect(unusedIndexes).toEqual([]);
   });

@@ -117,7 +117,7 @@ describe('rankUp', () => {
 });
 
 describe('one workout gives a mate at most one notification of each kind', () => {
-  const EXPECTED = ['newMax to ben', 'newMax to cleo', 'rankUp to ben'];
+  const EXPECTED_DELIVERIES = ['newMax to ben', 'newMax to cleo', 'rankUp to ben'];
   let events;
 
   beforeEach(async () => {
@@ -127,23 +127,23 @@ describe('one workout gives a mate at most one notification of each kind', () =>
 
   test('though it writes six entries', async () => {
     await deliverEvents(...events);
-    expect(await readDeliveries()).toEqual(EXPECTED);
+    expect(await readDeliveries()).toEqual(EXPECTED_DELIVERIES);
   });
 
   test('though the two share several groups', async () => {
     await writeDocuments({ 'groups/second': buildGroup(['ben', 'ana']) });
     await deliverEvents(...events);
-    expect(await readDeliveries()).toEqual(EXPECTED);
+    expect(await readDeliveries()).toEqual(EXPECTED_DELIVERIES);
   });
 
   test('though events repeat out of order', async () => {
     await deliverEvents(...events.toReversed(), ...events);
-    expect(await readDeliveries()).toEqual(EXPECTED);
+    expect(await readDeliveries()).toEqual(EXPECTED_DELIVERIES);
   });
 
   test('though events run simultaneously', async () => {
     await Promise.all(events.map((event) => deliverEvents(event)));
-    expect(await readDeliveries()).toEqual(EXPECTED);
+    expect(await readDeliveries()).toEqual(EXPECTED_DELIVERIES);
   });
 
   test('though the mate deletes it before an event repeats', async () => {

@@ -65,10 +65,10 @@ function splitParagraphs(text) {
 export function buildLicenses() {
   const packages = listShippedPackages(APP_DIRECTORY);
   const libraries = sortBy(uniqBy(packages.map(describePackage), 'name'), 'name');
-  const works = [...describeAssets(packages), ...libraries];
-  const paragraphs = uniq(works.flatMap(({ text }) => splitParagraphs(text)));
-  const entries = works.map(({ text, ...work }) => ({
-    ...work,
+  const notices = [...describeAssets(packages), ...libraries];
+  const paragraphs = uniq(notices.flatMap(({ text }) => splitParagraphs(text)));
+  const entries = notices.map(({ text, ...notice }) => ({
+    ...notice,
     paragraphIndexes: splitParagraphs(text).map((paragraph) => paragraphs.indexOf(paragraph)),
   }));
   return { entries, paragraphs };

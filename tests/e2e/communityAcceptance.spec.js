@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import {
   buildUnsavedMaxTest,
-  COLD_START,
+  COLD_START_TIMEOUT,
   expect,
   seedGroupOfTwo,
   test,
@@ -41,7 +41,7 @@ test('acceptance 9: beating a max sends a newMax notification to a group mate', 
   await app.saveDraft();
 
   await expect(secondApp.page.getByRole('tab', { name: 'Community, 1 unread' })).toBeVisible(
-    COLD_START,
+    COLD_START_TIMEOUT,
   );
   await secondApp.getButton('Notifications, 1 unread').click();
   const notification = secondApp.getText('Ana set a new max of 35 reps');

@@ -5,7 +5,7 @@ import { expectAccessible } from './support/accessibility';
 import {
   buildMaxTestSession,
   buildUnsavedMaxTest,
-  COLD_START,
+  COLD_START_TIMEOUT,
   expect,
   test,
 } from './support/communityFixtures';
@@ -127,7 +127,7 @@ test('deleting the account needs the password, signs out both phones and keeps w
   await app.getField('Password').fill(TEST_PASSWORD);
   await app.answerDialog('Delete account');
 
-  await expect(app.dialog).toHaveCount(0, COLD_START);
+  await expect(app.dialog).toHaveCount(0, COLD_START_TIMEOUT);
   await expect(secondApp.getHeading('Train with friends')).toBeVisible();
   const entries = await firestore.collection('leaderboard').where('userId', '==', ana.id).get();
   expect(entries.size).toBe(0);

@@ -2,9 +2,9 @@ import times from 'lodash/times';
 
 import { buildMember, seedAccount, seedGroup } from '../../dev/seed/emulatorData';
 import { expectAccessible } from './support/accessibility';
-import { COLD_START, expect, seedGroupOfTwo, test } from './support/communityFixtures';
+import { COLD_START_TIMEOUT, expect, seedGroupOfTwo, test } from './support/communityFixtures';
 
-const INVITE_CODE = /^[A-Z0-9]{8}$/;
+const INVITE_CODE_PATTERN = /^[A-Z0-9]{8}$/;
 
 test("a new group's invite link brings in a guest, across their sign-in", async ({
   app,
@@ -18,7 +18,7 @@ test("a new group's invite link brings in a guest, across their sign-in", async 
   await expect(app.getField('Group name')).toBeVisible();
   await expectAccessible(page);
   await app.submitForm({ 'Group name': 'Night owls' }, 'Create group');
-  await app.getButton('Share invite').click(COLD_START);
+  await app.getButton('Share invite').click(COLD_START_TIMEOUT);
   await expect(app.getText('Invite copied.')).toBeVisible();
   const invite = await page.evaluate(() => navigator.clipboard.readText());
 
@@ -26,7 +26,7 @@ test("a new group's invite link brings in a guest, across their sign-in", async 
   await secondApp.openAs(await seedAccount({ displayName: 'Ben' }), { path });
   await secondApp.getButton('Join group').click();
 
-  await expect(secondApp.getHeading('Night owls')).toBeVisible(COLD_START);
+  await expect(secondApp.getHeading('Night owls')).toBeVisible(COLD_START_TIMEOUT);
   await expect(app.getHeading('2 of 100 members')).toBeVisible();
   await expectAccessible(page);
 });
@@ -42,7 +42,7 @@ test('an invalid, an expired and a full invite each have their message', async (
     [`upcurl://join/${full.inviteCode}`, 'That group is full.'],
   ]) {
     await app.submitForm({ 'Invite code or link': code }, 'Join group');
-    await expect(app.getText(expectedMessage)).toBeVisible(COLD_START);
+    await expect(app.getText(expectedMessage)).toBeVisible(COLD_START_TIMEOUT);
   }
   await expectAccessible(page);
 });
@@ -58,7 +58,7 @@ test('a removed member loses the group at once', async ({ app, secondApp, page }
   await app.getButton('Remove from group').click();
   await app.answerDialog('Remove');
 
-  await expect(secondApp.getHeading('You’re not in this group')).toBeVisible(COLD_START);
+  await expect(secondApp.getHeading('You’re not in this group')).toBeVisible(COLD_START_TIMEOUT);
 });
 
 test('the owner renews the invite, then leaves', async ({ app, page }) => {
@@ -67,11 +67,14 @@ test('the owner renews the invite, then leaves', async ({ app, page }) => {
 
   await app.getButton('Renew').click();
   await app.answerDialog('Renew');
-  await expect(app.getText(INVITE_CODE)).not.toHaveText(group.inviteCode, COLD_START);
+  await expect(app.getText(INVITE_CODE_PATTERN)).not.toHaveText(
+    group.inviteCode,
+    COLD_START_TIMEOUT,
+  );
 
   await app.getButton('Leave group').click();
   await expect(app.getText('Ben becomes the owner.')).toBeVisible();
   await app.answerDialog('Leave');
-  await expect(app.getHeading('No groups yet')).toBeVisible(COLD_START);
+  await expect(app.getHeading('No groups yet')).toBeVisible(COLD_START_TIMEOUT);
   await expectAccessible(page);
 });

@@ -4,7 +4,7 @@ import { buildMember, seedAccount, seedEntries } from '../../dev/seed/emulatorDa
 import { expectAccessible } from './support/accessibility';
 import {
   buildMaxTestSession,
-  COLD_START,
+  COLD_START_TIMEOUT,
   expect,
   seedGroupOfTwo,
   test,
@@ -73,7 +73,7 @@ test("a rename in Settings reaches a mate's board", async ({ app, secondApp, pag
   await page.getByRole('button', { name: 'Edit profile' }).click();
   await app.submitForm({ 'Display name': 'Anabel' }, 'Save profile');
 
-  await expect(secondApp.boardRows).toHaveAccessibleName(/Anabel, 20 reps/, COLD_START);
+  await expect(secondApp.boardRows).toHaveAccessibleName(/Anabel, 20 reps/, COLD_START_TIMEOUT);
 });
 
 test('a refused result is dropped with a message, and its workout stays', async ({ app }) => {

@@ -1,7 +1,7 @@
 import { seedAccount, seedEntries, seedMessages } from '../../dev/seed/emulatorData';
 import {
   buildUnsavedMaxTest,
-  COLD_START,
+  COLD_START_TIMEOUT,
   expect,
   seedGroupOfTwo,
   test,
@@ -15,7 +15,7 @@ test('after an offline restart, cached data shows under the banner and send is d
   await seedMessages(group.id, [{ senderId: ben.id, text: 'See you at six' }]);
   await seedEntries([{ member: ben, metric: 'maxReps', period: 'all', value: 44 }]);
   await app.openAs(ana);
-  await app.getButton('Notifications, 1 unread').click(COLD_START);
+  await app.getButton('Notifications, 1 unread').click(COLD_START_TIMEOUT);
   await app.getText('Ben set a new max').click();
   await expect(app.boardRows).toHaveAccessibleName(/Ben, 44 reps/);
   await app.openTab('Chat');

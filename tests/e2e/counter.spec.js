@@ -176,6 +176,6 @@ test.describe('racing a personal best of 20 reps, one every 2 s', () => {
 
     await counter.skipSeconds(60);
     await page.clock.resume();
-    await expect(summary.newRecords).toContainText('60-second testWas 2021 reps');
+    await expect(summary.newBests).toContainText('60-second testWas 2021 reps');
   });
 });

@@ -44,7 +44,7 @@ async function openCounter() {
   await pressButton('Free count');
 }
 
-async function doOneRep() {
+async function playOneRep() {
   await waitForCamera();
   await playLyingFrames(READY_FRAME_COUNT);
   await screen.findByLabelText('Rep count', {}, SCREEN_TIMEOUT);
@@ -55,7 +55,7 @@ async function doOneRep() {
 test('a sit-up in front of the camera is shown and spoken', async () => {
   await openCounter();
 
-  await doOneRep();
+  await playOneRep();
 
   expect(screen.getByLabelText('Rep count')).toHaveTextContent('1');
   expect(speak).toHaveBeenLastCalledWith('1', expect.anything());
@@ -66,7 +66,7 @@ test('a sit-up is counted on the CPU when the delegate fails', async () => {
   fakePhone.delegateFailure = 'run';
   await openCounter();
 
-  await doOneRep();
+  await playOneRep();
 
   expect(screen.getByLabelText('Rep count')).toHaveTextContent('1');
 });

@@ -4,10 +4,10 @@ export const hasExpired = (timestamp) => timestamp.toMillis() <= Date.now();
 
 /** Reads a fixed-window counter. A missing or expired window starts again at zero. */
 export async function readRateWindow(transaction, windowRef, durationMs) {
-  const stored = (await transaction.get(windowRef)).data();
+  const storedWindow = (await transaction.get(windowRef)).data();
   const { count, expiresAt } =
-    stored && !hasExpired(stored.expiresAt)
-      ? stored
+    storedWindow && !hasExpired(storedWindow.expiresAt)
+      ? storedWindow
       : { count: 0, expiresAt: Timestamp.fromMillis(Date.now() + durationMs) };
   return {
     count,

@@ -1,4 +1,4 @@
-import { assert, integer, property } from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { detectAchievement } from './achievement.js';
 
@@ -16,9 +16,9 @@ const buildEntry = (overrides) => ({
 
 describe('detectAchievement', () => {
   test('detects an achievement exactly when the value rises', () => {
-    const anyValue = integer({ min: 1, max: 5 });
-    assert(
-      property(anyValue, anyValue, (previousValue, value) => {
+    const valueArbitrary = fc.integer({ min: 1, max: 5 });
+    fc.assert(
+      fc.property(valueArbitrary, valueArbitrary, (previousValue, value) => {
         const previousEntry = buildEntry({ value: previousValue });
         const achievement = detectAchievement(previousEntry, buildEntry({ value }), NOW_MS);
         expect(achievement !== null).toBe(value > previousValue);

@@ -51,14 +51,16 @@ export function notifyMates(achievement) {
 
     const recordRef = getDocumentRef(COLLECTIONS.achievements, achievement.id);
     const sentKeys = new Set((await transaction.get(recordRef)).get('deliveryKeys'));
-    const unsent = deliveries.filter((delivery) => !sentKeys.has(getDeliveryKey(delivery)));
-    if (unsent.length === 0) return;
+    const unsentDeliveries = deliveries.filter(
+      (delivery) => !sentKeys.has(getDeliveryKey(delivery)),
+    );
+    if (unsentDeliveries.length === 0) return;
 
     const { actorId, board, value, achievedAt } = achievement;
     const expiresAt = getExpiryTimestamp(NOTIFICATION_LIFETIME_DAYS);
-    const deliveryKeys = [...sentKeys, ...unsent.map(getDeliveryKey)];
+    const deliveryKeys = [...sentKeys, ...unsentDeliveries.map(getDeliveryKey)];
     transaction.set(recordRef, { actorId, deliveryKeys, expiresAt });
-    for (const delivery of unsent) {
+    for (const delivery of unsentDeliveries) {
       transaction.create(getFirestore().collection(COLLECTIONS.notifications).doc(), {
         ...delivery,
         ...board,

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
-import { assert, constantFrom, integer, property } from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { getPeriodEnd, getPeriodKey } from './periods.js';
 
-const anyTime = integer({ min: Date.UTC(2020, 0, 1), max: Date.UTC(2060, 0, 1) });
+const timeArbitrary = fc.integer({ min: Date.UTC(2020, 0, 1), max: Date.UTC(2060, 0, 1) });
 
 describe('getPeriodKey', () => {
   test.each([
@@ -17,8 +17,8 @@ describe('getPeriodKey', () => {
   });
 
   test('numbers weeks as date-fns does for the same calendar day', () => {
-    assert(
-      property(anyTime, (timeMs) => {
+    fc.assert(
+      fc.property(timeArbitrary, (timeMs) => {
         const localNoon = new Date(`${new Date(timeMs).toISOString().slice(0, 10)}T12:00`);
         expect(getPeriodKey('week', timeMs)).toBe(format(localNoon, "RRRR-'W'II"));
       }),
@@ -28,8 +28,8 @@ describe('getPeriodKey', () => {
 
 describe('getPeriodEnd', () => {
   test('is the first instant with another key', () => {
-    assert(
-      property(constantFrom('week', 'month'), anyTime, (period, timeMs) => {
+    fc.assert(
+      fc.property(fc.constantFrom('week', 'month'), timeArbitrary, (period, timeMs) => {
         const endMs = getPeriodEnd(period, timeMs);
         expect(getPeriodKey(period, endMs - 1)).toBe(getPeriodKey(period, timeMs));
         expect(getPeriodKey(period, endMs)).not.toBe(getPeriodKey(period, timeMs));

@@ -7,7 +7,7 @@ export class SummaryPage extends AppPage {
     super(page);
     this.title = this.getHeading('Summary');
     this.saveButton = this.getButton('Save workout');
-    this.newRecords = page.getByRole('group', { name: 'New personal bests' });
+    this.newBests = page.getByRole('group', { name: 'New personal bests' });
   }
 
   /** Returns the value of the tile with `label`, without the label and the unit. */

@@ -10,13 +10,13 @@ import { CommunityPage } from '../pages/CommunityPage';
 import { test as baseTest, expect, prepareContext } from './fixtures';
 
 // Chromium logs each refused or disconnected request.
-const FAILED_REQUEST = /Failed to load resource/;
+const FAILED_REQUEST_PATTERN = /Failed to load resource/;
 
 /** Options for a wait on a Cloud Function, whose first call starts a process in the emulator. */
-export const COLD_START = { timeout: 60_000 };
+export const COLD_START_TIMEOUT = { timeout: 60_000 };
 
 export const test = baseTest.extend({
-  expectedErrors: FAILED_REQUEST,
+  expectedErrors: FAILED_REQUEST_PATTERN,
 
   app: ({ app }, provideFixture) => provideFixture(new CommunityPage(app.page)),
 
@@ -26,7 +26,7 @@ export const test = baseTest.extend({
     const errorMessages = await prepareContext(context);
     await provideFixture(new CommunityPage(await context.newPage()));
     await context.close();
-    expect(errorMessages.filter((message) => !FAILED_REQUEST.test(message))).toEqual([]);
+    expect(errorMessages.filter((message) => !FAILED_REQUEST_PATTERN.test(message))).toEqual([]);
   },
 });
 

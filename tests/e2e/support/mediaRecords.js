@@ -4,11 +4,11 @@ import times from 'lodash/times';
 import { toDay } from '../../../apps/mobile/src/domain/progress/calendarDay';
 import { MEDIA_PAGE_PREFIX, MEDIA_PAGE_SIZE } from '../../../dev/media/mediaKeys';
 
-const NEWEST_TIME = Date.parse('2027-01-08T12:00:00');
+const NEWEST_TIMESTAMP = Date.parse('2027-01-08T12:00:00');
 const DAY_MS = 86_400_000;
 
 function buildPhotoItem(index) {
-  const createdAt = NEWEST_TIME - index * DAY_MS;
+  const createdAt = NEWEST_TIMESTAMP - index * DAY_MS;
   return {
     id: `photo-${index}`,
     sessionId: `session-${index}`,

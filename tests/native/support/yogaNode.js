@@ -12,7 +12,7 @@ import {
   Wrap,
 } from 'yoga-layout/load';
 
-// Inter's average advance, as a share of the font size.
+// Inter's average advance, as a fraction of the font size.
 const CHARACTER_WIDTH_RATIO = 0.54;
 const DEFAULT_FONT_SIZE = 14;
 const DEFAULT_LINE_HEIGHT_RATIO = 1.2;

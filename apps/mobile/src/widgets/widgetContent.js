@@ -22,12 +22,12 @@ function formatEmptyContent({ nextWorkout }) {
 }
 
 function formatWorkouts({ day, lastWorkout, nextWorkout }) {
-  const last = {
+  const lastWorkoutRow = {
     label: `Last · ${formatDay(lastWorkout.day, day)}`,
     value: `${formatCount(lastWorkout.totalReps, 'rep')} · ${lastWorkout.name}`,
   };
-  if (!nextWorkout) return [last];
-  return [last, { label: `Next · ${nextWorkout.lengthText}`, value: nextWorkout.name }];
+  if (!nextWorkout) return [lastWorkoutRow];
+  return [lastWorkoutRow, { label: `Next · ${nextWorkout.lengthText}`, value: nextWorkout.name }];
 }
 
 /** Returns the text of every widget. It holds no null, which iOS cannot store in UserDefaults. */

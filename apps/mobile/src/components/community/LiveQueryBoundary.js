@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useIsOffline } from '../../hooks/community/useConnection';
 import { EmptyState, LoadingState, QueryBoundary } from '../ui';
 
-const ROW_HEIGHTS = [60, 60, 60, 60];
+const LOADING_CARD_HEIGHTS = [60, 60, 60, 60];
 
 const NotCachedState = () => (
   <EmptyState
@@ -20,7 +20,7 @@ export function LiveQueryBoundary({ query, errorMessage, children }) {
     <QueryBoundary
       queries={[query]}
       errorMessage={errorMessage}
-      loading={isOffline ? <NotCachedState /> : <LoadingState cardHeights={ROW_HEIGHTS} />}
+      loading={isOffline ? <NotCachedState /> : <LoadingState cardHeights={LOADING_CARD_HEIGHTS} />}
     >
       {() => children}
     </QueryBoundary>

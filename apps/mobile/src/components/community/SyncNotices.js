@@ -18,11 +18,11 @@ const NoticeButton = (buttonProps) => (
 export function OfflineBanner() {
   const isOffline = useIsOffline();
   const reconnect = useReconnect();
-  const waitingCount = useUploadQueue().data?.pendingSessions.length;
+  const pendingCount = useUploadQueue().data?.pendingSessions.length;
   if (!isOffline) return null;
 
-  const detail = waitingCount
-    ? `${formatCount(waitingCount, 'workout')} waiting to upload.`
+  const detail = pendingCount
+    ? `${formatCount(pendingCount, 'workout')} waiting to upload.`
     : 'Showing saved data.';
   return (
     <Notice

@@ -5,7 +5,7 @@ import { useCameraPermission } from '../../hooks/camera/useCameraPermission';
 import { formatCount } from '../../utils/format';
 import { Button, Column, ContentColumn, EmptyState, Text } from '../ui';
 
-const FAILURES = {
+const FAILURE_TEXTS = {
   denied: {
     title: 'Camera access is off',
     message: 'Upcurl needs the camera to count your sit-ups. Nothing it sees leaves this phone.',
@@ -32,7 +32,7 @@ export function CameraUnavailable({ counter, isLandscape, onEnd }) {
   const { openSettings } = useCameraPermission();
 
   const { view, camera, fallbackSources, switchSource } = counter;
-  const { title, message } = FAILURES[camera.status];
+  const { title, message } = FAILURE_TEXTS[camera.status];
   const isDenied = camera.status === 'denied';
   const renderButton = (label, variant, onPress) => (
     <Button key={label} label={label} variant={variant} isCompact={isLandscape} onPress={onPress} />

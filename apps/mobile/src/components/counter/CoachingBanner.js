@@ -3,7 +3,7 @@ import { IDLE_WARNING_SEC } from '../../domain/workouts/cues';
 import { IDLE_TIMEOUT_SEC } from '../../domain/workouts/workoutEngine';
 import { Column, Text } from '../ui';
 
-const FONT_SIZE_SHARE = 0.66;
+const FONT_SIZE_RATIO = 0.66;
 
 function getMessage({ phase, refusalReason, hasIdleTimeout, remainingSec, setReps }, hint) {
   if (hint) return { text: HINT_TEXTS[hint], isUrgent: true };
@@ -19,7 +19,7 @@ function getMessage({ phase, refusalReason, hasIdleTimeout, remainingSec, setRep
 export function CoachingBanner({ view, hint, layout }) {
   const message = getMessage(view, hint);
   if (!message) return null;
-  const fontSize = Math.round(layout.tileFontSize * FONT_SIZE_SHARE);
+  const fontSize = Math.round(layout.tileFontSize * FONT_SIZE_RATIO);
   const textProps = message.isUrgent
     ? { fontFamily: '$bold', fontSize, lineHeight: Math.round(fontSize * 1.2), color: '$warning' }
     : { variant: 'caption', color: '$text' };

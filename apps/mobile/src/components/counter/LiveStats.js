@@ -19,9 +19,9 @@ function getTimeStat({ phase, timerSec, elapsedSec }) {
   };
 }
 
-function getGoalStat({ phase, workBlock }, race) {
-  if (race) {
-    const { lead } = race;
+function getGoalStat({ phase, workBlock }, bestComparison) {
+  if (bestComparison) {
+    const { lead } = bestComparison;
     const text = lead < 0 ? `−${-lead}` : `+${lead}`;
     return {
       label: 'Vs best',
@@ -39,10 +39,10 @@ function getGoalStat({ phase, workBlock }, race) {
 }
 
 /** The timer, the target or the lead over the personal best, and the pace. */
-export function LiveStats({ view, race, layout }) {
+export function LiveStats({ view, bestComparison, layout }) {
   const stats = compact([
     getTimeStat(view),
-    getGoalStat(view, race),
+    getGoalStat(view, bestComparison),
     { label: 'Reps/min', text: String(view.paceRpm), weight: 1 },
   ]);
   const unitWidth = (layout.panelWidth - (stats.length - 1) * spacing.sm) / sumBy(stats, 'weight');

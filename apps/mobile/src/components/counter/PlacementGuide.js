@@ -4,7 +4,7 @@ import { colors, fontFamilies } from '../../config/theme';
 import { formatCount } from '../../utils/format';
 import { Column, Heading, Text } from '../ui';
 
-const DRAWING_HEIGHT_SHARE = 0.7;
+const DRAWING_HEIGHT_RATIO = 0.7;
 const MAX_DRAWING_HEIGHT = 260;
 
 function PlacementDrawing({ height }) {
@@ -43,7 +43,7 @@ function PlacementDrawing({ height }) {
 }
 
 export function PlacementGuide({ view, layout }) {
-  const drawingHeight = Math.min(layout.readoutHeight * DRAWING_HEIGHT_SHARE, MAX_DRAWING_HEIGHT);
+  const drawingHeight = Math.min(layout.readoutHeight * DRAWING_HEIGHT_RATIO, MAX_DRAWING_HEIGHT);
   return (
     <Column gap="$xs" paddingBottom="$xs">
       <Column aria-hidden>

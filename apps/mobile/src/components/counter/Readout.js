@@ -2,10 +2,10 @@ import { formatDuration } from '../../utils/format';
 import { Column, Heading } from '../ui';
 import { DIGIT_HEIGHT_RATIO, Digits } from './Digits';
 
-const CAPTION_SIZE_SHARE = 0.58;
+const CAPTION_SIZE_RATIO = 0.58;
 
-function describeSet({ setNumber, setCount, totalReps }, race) {
-  if (race) return `Your best is ${race.bestReps}`;
+function describeSet({ setNumber, setCount, totalReps }, bestComparison) {
+  if (bestComparison) return `Your best is ${bestComparison.bestReps}`;
   return setCount > 1 ? `Set ${setNumber} of ${setCount} · ${totalReps} total` : 'Reps';
 }
 
@@ -13,7 +13,7 @@ function describeSet({ setNumber, setCount, totalReps }, race) {
 const describePause = ({ setReps, totalReps }) =>
   totalReps > setReps ? `Paused · ${totalReps} total` : 'Paused';
 
-function getReadout(view, race) {
+function getReadout(view, bestComparison) {
   const { phase, remainingSec, setReps } = view;
   const count = { name: 'Rep count', text: String(setReps) };
   switch (phase) {
@@ -36,15 +36,15 @@ function getReadout(view, race) {
     case 'finished':
       return { ...count, caption: 'Done', text: String(view.totalReps), color: '$text' };
     default:
-      if (race?.isNewBest) return { ...count, caption: 'New best!', color: '$warning' };
-      return { ...count, caption: describeSet(view, race), color: '$text' };
+      if (bestComparison?.isNewBest) return { ...count, caption: 'New best!', color: '$warning' };
+      return { ...count, caption: describeSet(view, bestComparison), color: '$text' };
   }
 }
 
 /** The one figure that has to be read from the mat. */
-export function Readout({ view, race, layout }) {
-  const { name, caption, text, color } = getReadout(view, race);
-  const captionSize = Math.round(layout.tileFontSize * CAPTION_SIZE_SHARE);
+export function Readout({ view, bestComparison, layout }) {
+  const { name, caption, text, color } = getReadout(view, bestComparison);
+  const captionSize = Math.round(layout.tileFontSize * CAPTION_SIZE_RATIO);
   const captionHeight = Math.round(captionSize * 1.4);
   return (
     <Column flexGrow={1} height={layout.readoutHeight} justifyContent="center">

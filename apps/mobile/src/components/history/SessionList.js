@@ -9,7 +9,7 @@ import { formatDayAs, getMonthKey } from '../../domain/progress/calendarDay';
 import { selectTrainingSessions } from '../../domain/sessions/session';
 import { formatCount } from '../../utils/format';
 import { Heading, Row, Text } from '../ui';
-import { NoWorkoutsState } from './NoWorkoutsState';
+import { EmptyHistoryState } from './EmptyHistoryState';
 import { SessionRow } from './SessionRow';
 
 const CONTENT_STYLE = { flexGrow: 1, paddingBottom: spacing.xl };
@@ -44,7 +44,7 @@ export function SessionList({ summaries, period }) {
       renderItem={renderSession}
       renderSectionHeader={renderMonthHeader}
       ListEmptyComponent={
-        <NoWorkoutsState icon={List} message="Every workout that you save is listed here." />
+        <EmptyHistoryState icon={List} message="Every workout that you save is listed here." />
       }
       stickySectionHeadersEnabled
       showsVerticalScrollIndicator={false}

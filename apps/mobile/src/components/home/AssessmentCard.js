@@ -5,7 +5,7 @@ import { Button } from '../ui';
 import { HomeCard } from './HomeCard';
 import { IdlePulse } from './IdlePulse';
 
-/** Stands in for today's workout until there is a plan. */
+/** Replaces today's workout until there is a plan. */
 export function AssessmentCard({ pendingTest }) {
   const openAssessment = useOpenAssessment(pendingTest);
   const { title, message, actionLabel } = describeMissingPlan(pendingTest);

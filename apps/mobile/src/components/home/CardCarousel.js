@@ -33,11 +33,11 @@ function getCardOffset(index, scrollIndex) {
 
 function Slide({ index, cardWidth, scrollIndex, children }) {
   // Closes the gap that shrinking opens, so that the next card stays in view.
-  const sideShift = (cardWidth * (1 - SIDE_CARD_SCALE)) / 2 + spacing.sm;
+  const sideOffset = (cardWidth * (1 - SIDE_CARD_SCALE)) / 2 + spacing.sm;
   const animatedStyle = useAnimatedStyle(() => {
     const offset = getCardOffset(index, scrollIndex.get());
     const scale = interpolate(Math.abs(offset), [0, 1], [1, SIDE_CARD_SCALE]);
-    return { transform: [{ translateX: -offset * sideShift }, { scale }] };
+    return { transform: [{ translateX: -offset * sideOffset }, { scale }] };
   });
   return (
     <Column flexGrow={1} width={cardWidth + spacing.gutter} paddingLeft="$gutter">

@@ -14,18 +14,18 @@ import Animated, {
 import { colors, radii } from '../../config/theme';
 import { Column } from '../ui';
 
-const SPREAD = 14;
+const RING_OFFSET = 14;
 const START_OPACITY = 0.4;
 const TIMING = { duration: 2600, easing: Easing.out(Easing.cubic) };
 // Small enough to hide the ring behind the button. Scaling, unlike resizing, needs no layout pass.
 const START_SCALE = { x: 0.88, y: 0.6 };
 const RING_STYLE = {
   position: 'absolute',
-  top: -SPREAD,
-  right: -SPREAD,
-  bottom: -SPREAD,
-  left: -SPREAD,
-  borderRadius: radii.button + SPREAD,
+  top: -RING_OFFSET,
+  right: -RING_OFFSET,
+  bottom: -RING_OFFSET,
+  left: -RING_OFFSET,
+  borderRadius: radii.button + RING_OFFSET,
   backgroundColor: colors.text,
   pointerEvents: 'none',
 };

@@ -11,7 +11,7 @@ import { COLUMN_COUNT, MediaTileRow, TILE_GAP } from './MediaTileRow';
 const INITIAL_ROW_COUNT = 6;
 // Small batches, so that off-screen rows do not delay the first screen's images.
 const BATCH_ROW_COUNT = 3;
-const RENDERED_SCREEN_COUNT = 5;
+const RENDER_WINDOW_SIZE = 5;
 
 const formatTileDay = ({ day }) => formatDayAs(day, 'EEE d');
 
@@ -45,7 +45,7 @@ export function MediaGrid({ items, onOpenItem }) {
       renderItem={({ item: row }) => <GridRow row={row} onOpenItem={onOpenItem} />}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
-      windowSize={RENDERED_SCREEN_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingBottom: contentPadding }}
     />

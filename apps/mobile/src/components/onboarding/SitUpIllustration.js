@@ -11,7 +11,7 @@ const ARM_JOINTS = [
 ];
 
 // Degrees from upright, from lying to the top of the rep.
-const TRAIL = [
+const INTERMEDIATE_POSES = [
   { angleDeg: -88, opacity: 0.07 },
   { angleDeg: -64, opacity: 0.13 },
   { angleDeg: -40, opacity: 0.24 },
@@ -44,7 +44,7 @@ export function SitUpIllustration() {
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
             <Path d={VIEWFINDER_PATH} stroke={colors.borderSelected} strokeWidth={2} />
             <Path d="M30 204H290" stroke={colors.borderStrong} strokeWidth={5} />
-            {TRAIL.map((pose) => (
+            {INTERMEDIATE_POSES.map((pose) => (
               <UpperBody key={pose.angleDeg} {...pose} />
             ))}
             <UpperBody angleDeg={TOP_ANGLE_DEG} opacity={1} />

@@ -11,7 +11,7 @@ import { PeriodPicker } from './PeriodPicker';
 import { PeriodWorkouts } from './PeriodWorkouts';
 import { RepChange } from './RepChange';
 
-const DETAIL_CARD_HEIGHTS = [284, 284];
+const LOADING_CARD_HEIGHTS = [284, 284];
 
 const PeriodDetails = memo(function PeriodDetails({ report, summaries, today }) {
   const { period, sessions, workoutCount } = report;
@@ -46,7 +46,7 @@ export const PeriodOverview = memo(function PeriodOverview({ summaries }) {
       {deferredReport ? (
         <PeriodDetails report={deferredReport} summaries={summaries} today={today} />
       ) : (
-        <LoadingState cardHeights={DETAIL_CARD_HEIGHTS} />
+        <LoadingState cardHeights={LOADING_CARD_HEIGHTS} />
       )}
     </>
   );

@@ -13,7 +13,7 @@ import { Button, Card, Column, ErrorText, Heading, QueryBoundary, Row, Text } fr
 
 const ACTION_STYLE = { flexGrow: 1 };
 
-function DraftCard({ draft, saving }) {
+function DraftCard({ draft, saveState }) {
   const navigation = useNavigation();
   const today = useToday();
   const { data: storedSession } = useSession(draft.id);
@@ -21,7 +21,7 @@ function DraftCard({ draft, saving }) {
 
   // Once a save has stored the session, further reps could not be added to it.
   const canResume = draft.status !== 'finished' && !storedSession;
-  const actionProps = { isCompact: true, style: ACTION_STYLE, disabled: saving.isSaving };
+  const actionProps = { isCompact: true, style: ACTION_STYLE, disabled: saveState.isSaving };
 
   return (
     <Card role="group" aria-label="Unsaved workout" borderColor="$borderSelected">
@@ -34,7 +34,7 @@ function DraftCard({ draft, saving }) {
           {formatCount(getTotalReps(draft), 'rep')} · {formatDay(draft.day, today)}
         </Text>
       </Column>
-      {saving.errorMessage && <ErrorText>{saving.errorMessage}</ErrorText>}
+      {saveState.errorMessage && <ErrorText>{saveState.errorMessage}</ErrorText>}
       <Row flexWrap="wrap" gap="$sm">
         {canResume && (
           <Button label="Resume" onPress={() => navigation.navigate('Counter')} {...actionProps} />
@@ -42,8 +42,8 @@ function DraftCard({ draft, saving }) {
         <Button
           label="Save"
           variant={canResume ? 'secondary' : 'primary'}
-          isLoading={saving.isSaving}
-          onPress={() => saving.saveWorkout(createSession(draft))}
+          isLoading={saveState.isSaving}
+          onPress={() => saveState.saveWorkout(createSession(draft))}
           {...actionProps}
         />
         <Button
@@ -61,14 +61,14 @@ function DraftCard({ draft, saving }) {
 export function DraftNotice() {
   const draftQuery = useDraft();
   // The save outlives the card, which unmounts as soon as the draft is cleared.
-  const saving = useSaveWorkout();
+  const saveState = useSaveWorkout();
   return (
     <QueryBoundary
       queries={[draftQuery]}
       errorMessage="Your unsaved workout couldn’t be read."
       loading={null}
     >
-      {(draft) => hasResult(draft) && <DraftCard draft={draft} saving={saving} />}
+      {(draft) => hasResult(draft) && <DraftCard draft={draft} saveState={saveState} />}
     </QueryBoundary>
   );
 }

@@ -25,15 +25,17 @@ const omitUnchanged = (changes, record) =>
 
 /** Whether both sides have begun different plans. Only the user knows which one to keep. */
 export function hasPlanConflict(local, backup) {
-  const isBegun = ({ plan }) => plan !== null && countClosedSessions(plan) > 0;
-  return isBegun(local) && isBegun(backup) && local.plan.id !== backup.plan.id;
+  const hasPlanProgress = ({ plan }) => plan !== null && countClosedSessions(plan) > 0;
+  return hasPlanProgress(local) && hasPlanProgress(backup) && local.plan.id !== backup.plan.id;
 }
 
 /** Whether the backup's plan is further along, or as far along and assessed later. */
 export function isBackupPlanAhead(local, backup) {
   if (!backup.plan || !local.plan) return backup.plan !== null;
-  const lead = countClosedSessions(backup.plan) - countClosedSessions(local.plan);
-  return lead === 0 ? getAssessmentTime(backup) > getAssessmentTime(local) : lead > 0;
+  const closedCountDelta = countClosedSessions(backup.plan) - countClosedSessions(local.plan);
+  return closedCountDelta === 0
+    ? getAssessmentTime(backup) > getAssessmentTime(local)
+    : closedCountDelta > 0;
 }
 
 function selectNewSessions(local, backup) {

@@ -1,4 +1,4 @@
-import { array, assert, integer, property } from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { boardFiltersSchema, rankEntries } from './boards';
@@ -7,8 +7,8 @@ const BOARD = { periodKey: '2027-W01', country: 'SE', level: 'beginner' };
 
 describe('rankEntries', () => {
   test('ranks each entry one below the number of better entries', () => {
-    assert(
-      property(array(integer({ min: 1, max: 6 })), (values) => {
+    fc.assert(
+      fc.property(fc.array(fc.integer({ min: 1, max: 6 })), (values) => {
         const rows = rankEntries(
           values.map((value) => ({ ...BOARD, value })),
           BOARD,

@@ -1,26 +1,26 @@
 import { MAX_MESSAGES_PER_MINUTE } from '@upcurl/functions/shared/chat';
 import { REFUSALS } from '@upcurl/functions/shared/refusals';
 
-const UNREACHABLE = 'Upcurl can’t reach the server. Check your connection and try again.';
-const WRONG_CREDENTIALS = 'That email and password don’t match.';
-const WEAK_PASSWORD = 'Choose a stronger password.';
+const UNREACHABLE_MESSAGE = 'Upcurl can’t reach the server. Check your connection and try again.';
+const INVALID_CREDENTIALS_MESSAGE = 'That email and password don’t match.';
+const WEAK_PASSWORD_MESSAGE = 'Choose a stronger password.';
 
 const MESSAGES_BY_CODE = {
   'auth/email-already-in-use': 'That email already has an account. Sign in instead.',
-  'auth/invalid-credential': WRONG_CREDENTIALS,
+  'auth/invalid-credential': INVALID_CREDENTIALS_MESSAGE,
   'auth/invalid-email': 'That email address isn’t valid.',
-  'auth/network-request-failed': UNREACHABLE,
-  'auth/password-does-not-meet-requirements': WEAK_PASSWORD,
+  'auth/network-request-failed': UNREACHABLE_MESSAGE,
+  'auth/password-does-not-meet-requirements': WEAK_PASSWORD_MESSAGE,
   'auth/too-many-requests': 'Too many attempts. Wait a few minutes, or reset your password.',
   'auth/user-disabled': 'This account has been disabled.',
-  'auth/user-not-found': WRONG_CREDENTIALS,
-  'auth/weak-password': WEAK_PASSWORD,
-  'auth/wrong-password': WRONG_CREDENTIALS,
+  'auth/user-not-found': INVALID_CREDENTIALS_MESSAGE,
+  'auth/weak-password': WEAK_PASSWORD_MESSAGE,
+  'auth/wrong-password': INVALID_CREDENTIALS_MESSAGE,
   'chat/refused': `That wasn’t sent. Group members can send ${MAX_MESSAGES_PER_MINUTE} messages a minute.`,
-  'functions/deadline-exceeded': UNREACHABLE,
-  'functions/unavailable': UNREACHABLE,
-  'deadline-exceeded': UNREACHABLE,
-  unavailable: UNREACHABLE,
+  'functions/deadline-exceeded': UNREACHABLE_MESSAGE,
+  'functions/unavailable': UNREACHABLE_MESSAGE,
+  'deadline-exceeded': UNREACHABLE_MESSAGE,
+  unavailable: UNREACHABLE_MESSAGE,
 };
 
 const findErrorMessage = (error) =>

@@ -1,4 +1,4 @@
-import { array, assert, constantFrom, integer, property, record } from 'fast-check';
+import * as fc from 'fast-check';
 import sum from 'lodash/sum';
 import uniq from 'lodash/uniq';
 import { describe, expect, test } from 'vitest';
@@ -34,8 +34,11 @@ describe('getSessionResults', () => {
 });
 
 describe('buildNextEntry', () => {
-  const anyUploads = array(
-    record({ installId: constantFrom('phone', 'tablet'), value: integer({ min: 1, max: 20 }) }),
+  const uploadsArbitrary = fc.array(
+    fc.record({
+      installId: fc.constantFrom('phone', 'tablet'),
+      value: fc.integer({ min: 1, max: 20 }),
+    }),
     { minLength: 1 },
   );
 
@@ -48,16 +51,16 @@ describe('buildNextEntry', () => {
   const getHighestValue = (uploads) => Math.max(0, ...uploads.map(({ value }) => value));
 
   test('keeps the best max of any install', () => {
-    assert(
-      property(anyUploads, (uploads) => {
+    fc.assert(
+      fc.property(uploadsArbitrary, (uploads) => {
         expect(applyUploads('maxReps', uploads).value).toBe(getHighestValue(uploads));
       }),
     );
   });
 
   test('sums the highest subtotal of each install, whatever is resent or reordered', () => {
-    assert(
-      property(anyUploads, (uploads) => {
+    fc.assert(
+      fc.property(uploadsArbitrary, (uploads) => {
         const subtotals = ['phone', 'tablet'].map((id) =>
           getHighestValue(uploads.filter(({ installId }) => installId === id)),
         );

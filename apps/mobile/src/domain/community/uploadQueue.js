@@ -85,12 +85,18 @@ function mergeSessionResults({ results, sentSubtotals, linkedAt }, sessions) {
 
 /** An implausible session is refused here, before it can merge with valid results. */
 export function enqueueSessions(queue, sessions) {
-  const [accepted, refused] = partition(selectUnseenSessions(queue, sessions), isPlausibleSession);
+  const [plausibleSessions, implausibleSessions] = partition(
+    selectUnseenSessions(queue, sessions),
+    isPlausibleSession,
+  );
   return {
     ...markSessionsSeen(queue, sessions),
-    pendingSessions: [...queue.pendingSessions, ...accepted.map(({ id, day }) => ({ id, day }))],
-    results: mergeSessionResults(queue, accepted),
-    refusalCount: queue.refusalCount + refused.length,
+    pendingSessions: [
+      ...queue.pendingSessions,
+      ...plausibleSessions.map(({ id, day }) => ({ id, day })),
+    ],
+    results: mergeSessionResults(queue, plausibleSessions),
+    refusalCount: queue.refusalCount + implausibleSessions.length,
   };
 }
 

@@ -26,9 +26,9 @@ const PROFILE_URL_PATTERNS = {
   strava: /^strava\.com\/(?:athletes|pros)\/([^/?#]+)/i,
 };
 
-const SCHEME_AND_SUBDOMAIN = /^(?:https?:\/\/)?(?:(?:www|m|mobile)\.)?/i;
+const URL_PREFIX_PATTERN = /^(?:https?:\/\/)?(?:(?:www|m|mobile)\.)?/i;
 // Format characters, such as the direction marks that a copied handle often carries.
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
+const FORMAT_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 
 export function getSocialProfileUrl({ platform, handle }) {
   return PROFILE_URL_PREFIXES[platform] + encodeURIComponent(handle);
@@ -36,9 +36,9 @@ export function getSocialProfileUrl({ platform, handle }) {
 
 /** Returns undefined when `text` is a URL but not that of a profile on `platform`. */
 function extractHandle(platform, text) {
-  const visibleText = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim();
+  const visibleText = text.normalize('NFKC').replace(FORMAT_CHARACTER_PATTERN, '').trim();
   const handle = visibleText.includes('/')
-    ? visibleText.replace(SCHEME_AND_SUBDOMAIN, '').match(PROFILE_URL_PATTERNS[platform])?.[1]
+    ? visibleText.replace(URL_PREFIX_PATTERN, '').match(PROFILE_URL_PATTERNS[platform])?.[1]
     : visibleText;
   return handle?.replace(/^@\s*/, '');
 }

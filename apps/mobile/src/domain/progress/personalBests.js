@@ -22,34 +22,34 @@ function findBestDay(summaries, field) {
   return bestDay && { value: bestDay[field], session: maxBy(bestDay.sessions, 'startedAt') };
 }
 
-const findMaxTestRecord = (summaries) =>
+const findBestTestResult = (summaries) =>
   findBestSession(summaries.filter(isUnpausedMaxTest), ({ totalReps }) => totalReps);
 
 const formatReps = (value) => formatCount(value, 'rep');
 
 const BEST_KINDS = {
-  maxTest: { label: '60-second test', formatValue: formatReps, findRecord: findMaxTestRecord },
+  maxTest: { label: '60-second test', formatValue: formatReps, findBest: findBestTestResult },
   set: {
     label: 'Best set',
     formatValue: formatReps,
-    findRecord: (summaries) => findBestSession(summaries, ({ maxSetReps }) => maxSetReps),
+    findBest: (summaries) => findBestSession(summaries, ({ maxSetReps }) => maxSetReps),
   },
   workout: {
     label: 'Best workout',
     formatValue: formatReps,
-    findRecord: (summaries) =>
+    findBest: (summaries) =>
       findBestSession(selectTrainingSessions(summaries), ({ totalReps }) => totalReps),
   },
   day: {
     label: 'Best day',
     formatValue: formatReps,
-    findRecord: (summaries) => findBestDay(summaries, 'totalReps'),
+    findBest: (summaries) => findBestDay(summaries, 'totalReps'),
   },
   pace: {
     label: 'Fastest pace',
     formatValue: (value) => `${formatNumber(value)} reps/min`,
     // Taps are not timed like reps: a user may enter a whole set afterwards.
-    findRecord: (summaries) =>
+    findBest: (summaries) =>
       findBestSession(summaries, ({ verified, bestPaceRpm }) =>
         verified ? Math.round(bestPaceRpm) : 0,
       ),
@@ -57,17 +57,15 @@ const BEST_KINDS = {
   streak: {
     label: 'Longest streak',
     formatValue: (value) => formatCount(value, 'day'),
-    findRecord: (summaries) => findBestDay(summaries, 'streakLength'),
+    findBest: (summaries) => findBestDay(summaries, 'streakLength'),
   },
 };
 
 /** Returns the bests that exist, each as `{ kind, label, value, valueText, session }`. */
 export const getPersonalBests = memoizeByReference((summaries) =>
-  Object.entries(BEST_KINDS).flatMap(([kind, { label, formatValue, findRecord }]) => {
-    const record = findRecord(summaries);
-    return record?.value > 0
-      ? { kind, label, valueText: formatValue(record.value), ...record }
-      : [];
+  Object.entries(BEST_KINDS).flatMap(([kind, { label, formatValue, findBest }]) => {
+    const best = findBest(summaries);
+    return best?.value > 0 ? { kind, label, valueText: formatValue(best.value), ...best } : [];
   }),
 );
 
@@ -86,4 +84,4 @@ export function listNewBests(summaries, session) {
 }
 
 /** Returns the summary of the best unpaused 60-second test or assessment, or null. */
-export const findBestMaxTest = (summaries) => findMaxTestRecord(summaries)?.session ?? null;
+export const findBestMaxTest = (summaries) => findBestTestResult(summaries)?.session ?? null;

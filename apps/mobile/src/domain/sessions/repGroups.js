@@ -7,12 +7,12 @@ const STRAIGHT_BODY_DEG = 180;
 
 /** `depthDeg` is the mean bend at the hip, or null if every rep was tapped. */
 export function summarizeReps(reps) {
-  const seenReps = reps.filter((rep) => !isTappedRep(rep));
+  const cameraReps = reps.filter((rep) => !isTappedRep(rep));
   return {
     attemptCount: reps.length,
     countedCount: reps.filter(isCountedRep).length,
     durationSec: meanBy(reps, 'durationMs') / 1000,
-    depthDeg: seenReps.length > 0 ? STRAIGHT_BODY_DEG - meanBy(seenReps, 'minAngleDeg') : null,
+    depthDeg: cameraReps.length > 0 ? STRAIGHT_BODY_DEG - meanBy(cameraReps, 'minAngleDeg') : null,
   };
 }
 

@@ -13,7 +13,7 @@ import {
 
 const REFUSAL_DISPLAY_MS = 2000;
 
-/** Returns the share of the workout that is done, from 0 to 1. Null if the workout has no end. */
+/** Returns the fraction of the workout that is done, from 0 to 1. Null if the workout has no end. */
 function getProgress(run) {
   const { interval, sets } = run;
   if (interval.endMs === null) return null;

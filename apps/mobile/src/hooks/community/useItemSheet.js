@@ -2,19 +2,19 @@ import { useCallback, useRef, useState } from 'react';
 
 /**
  * State for a Sheet about one item of a list. `item` stays set while the sheet animates out.
- * `closeThen(action)` defers the action, because iOS cannot present a modal while one is closing.
+ * `closeAndRun(action)` defers the action, because iOS cannot present a modal while one is closing.
  */
 export function useItemSheet() {
   const [item, setItem] = useState(null);
   const [isVisible, setIsVisible] = useState(false);
   const deferredActionRef = useRef(null);
 
-  const open = useCallback((nextItem) => {
+  const openSheet = useCallback((nextItem) => {
     setItem(nextItem);
     setIsVisible(true);
   }, []);
 
-  function closeThen(action) {
+  function closeAndRun(action) {
     deferredActionRef.current = action;
     setIsVisible(false);
   }
@@ -25,6 +25,6 @@ export function useItemSheet() {
     action?.();
   }
 
-  const modalProps = { isVisible, onClose: () => closeThen(null), onHidden: handleHidden };
-  return { item, open, closeThen, modalProps };
+  const modalProps = { isVisible, onClose: () => closeAndRun(null), onHidden: handleHidden };
+  return { item, openSheet, closeAndRun, modalProps };
 }

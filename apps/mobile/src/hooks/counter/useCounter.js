@@ -5,9 +5,9 @@ import { getInferenceIntervalMs } from '../../domain/counting/inferenceRate';
 import { isTappedRep } from '../../domain/sessions/session';
 import { isMaxTest } from '../../domain/workouts/workout';
 import { COUNTDOWN_SEC } from '../../domain/workouts/workoutEngine';
+import { useBestComparison } from './useBestComparison';
 import { useCountingSource } from './useCountingSource';
 import { usePoseCounting } from './usePoseCounting';
-import { useRace } from './useRace';
 import { useVoice } from './useVoice';
 import { useWorkoutRun } from './useWorkoutRun';
 
@@ -30,12 +30,16 @@ export function useCounter(initialRun, settings) {
   const { selectSource, ...sourceChoice } = useCountingSource(
     getInitialSourceId(initialRun, settings),
   );
-  const race = useRace({ isEnabled: isMaxTest(initialRun.workout), view, speakCue });
+  const bestComparison = useBestComparison({
+    isEnabled: isMaxTest(initialRun.workout),
+    view,
+    speakCue,
+  });
   const [cameraStatus, setCameraStatus] = useState('starting');
   const [cameraKey, setCameraKey] = useState(0);
 
   const isTapCounting = sourceChoice.source.videoSource === null;
-  const resumesAtOnce = isTapCounting && view.phase === 'setup' && view.hasProgress;
+  const resumesImmediately = isTapCounting && view.phase === 'setup' && view.hasProgress;
 
   const { handlePose, resetTracking, depth, hint } = usePoseCounting({
     expectsPoses: !isTapCounting && view.phase === 'work',
@@ -71,13 +75,14 @@ export function useCounter(initialRun, settings) {
   }
 
   useEffect(() => {
-    if (resumesAtOnce) dispatchEvent({ type: 'start', countdownSec: COUNTDOWN_SEC.tapCounting });
-  }, [resumesAtOnce, dispatchEvent]);
+    if (resumesImmediately)
+      dispatchEvent({ type: 'start', countdownSec: COUNTDOWN_SEC.tapCounting });
+  }, [resumesImmediately, dispatchEvent]);
 
   return {
     ...sourceChoice,
     view,
-    race,
+    bestComparison,
     isTapCounting,
     hasDraftFailed,
     dispatchEvent,

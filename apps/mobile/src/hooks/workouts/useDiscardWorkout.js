@@ -9,7 +9,7 @@ import { useRecordMutation } from '../app/useRecordMutation';
 import { useDeleteSessionMedia } from '../journal/useSessionMedia';
 import { useDeleteSession, useSessionSummaries } from '../sessions/useSessions';
 
-const describeLoss = (run) =>
+const describeDiscard = (run) =>
   `${getWorkoutName(run.workout)}, ${formatCount(getTotalReps(run), 'rep')}. Discarding it also deletes its photos and clips.`;
 
 /**
@@ -35,7 +35,7 @@ export function useDiscardWorkout() {
   return async function discardWorkout(run, prompt) {
     const isConfirmed = await requestConfirmation({
       title: 'Discard this workout?',
-      message: describeLoss(run),
+      message: describeDiscard(run),
       confirmLabel: 'Discard',
       cancelLabel: 'Keep it',
       isDestructive: true,

@@ -23,7 +23,7 @@ import { usePlan } from '../../hooks/plan/usePlan';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useSessionSummaries } from '../../hooks/sessions/useSessions';
 
-const SKELETON_HEIGHTS = [300, 56, 72];
+const LOADING_CARD_HEIGHTS = [300, 56, 72];
 
 export function HomeScreen({ navigation }) {
   const today = useToday();
@@ -79,7 +79,7 @@ export function HomeScreen({ navigation }) {
       <QueryBoundary
         queries={[planQuery, assessmentQuery, summariesQuery]}
         errorMessage="Your plan and workouts couldn’t be read."
-        loading={<LoadingState cardHeights={SKELETON_HEIGHTS} />}
+        loading={<LoadingState cardHeights={LOADING_CARD_HEIGHTS} />}
       >
         {renderContent}
       </QueryBoundary>

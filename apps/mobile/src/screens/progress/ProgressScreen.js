@@ -3,7 +3,7 @@ import List from 'lucide-react-native/icons/list';
 import { useDeferredValue } from 'react';
 
 import { TabScreen } from '../../components/app/TabScreen';
-import { NoWorkoutsState } from '../../components/history/NoWorkoutsState';
+import { EmptyHistoryState } from '../../components/history/EmptyHistoryState';
 import { PeriodOverview } from '../../components/progress/PeriodOverview';
 import { PersonalBests } from '../../components/progress/PersonalBests';
 import { Button, Entrance, QueryBoundary } from '../../components/ui';
@@ -41,7 +41,7 @@ export function ProgressScreen({ navigation }) {
       <QueryBoundary queries={[summariesQuery]} errorMessage="Your workouts couldn’t be read.">
         {(summaries) =>
           summaries.length === 0 ? (
-            <NoWorkoutsState
+            <EmptyHistoryState
               icon={ChartLine}
               message="Save your first workout to see charts, streaks and personal bests."
             />

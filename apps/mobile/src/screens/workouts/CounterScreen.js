@@ -36,7 +36,7 @@ function Counter({ initialRun, settings, navigation }) {
   const requestConfirmation = useConfirm();
   const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
 
-  const { view, race, camera, source, isTapCounting, dispatchEvent } = counter;
+  const { view, bestComparison, camera, source, isTapCounting, dispatchEvent } = counter;
   const isFinished = view.phase === 'finished';
 
   const pauseWorkout = () => dispatchEvent({ type: 'pause' });
@@ -77,8 +77,8 @@ function Counter({ initialRun, settings, navigation }) {
       <PlacementGuide view={view} layout={layout} />
     ) : (
       <>
-        <Readout view={view} race={race} layout={layout} />
-        <LiveStats view={view} race={race} layout={layout} />
+        <Readout view={view} bestComparison={bestComparison} layout={layout} />
+        <LiveStats view={view} bestComparison={bestComparison} layout={layout} />
       </>
     );
   const banner = <CoachingBanner view={view} hint={camera.hint} layout={layout} />;

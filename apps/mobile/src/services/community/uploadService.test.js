@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { array, assert, asyncProperty, constantFrom, integer, record } from 'fast-check';
+import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 
 import { buildSession } from '../../../../../tests/support/buildSession';
@@ -57,12 +57,12 @@ beforeEach(() => {
 
 describe('totals', () => {
   test('count each session once, whichever requests and replies are lost', async () => {
-    const anyStep = record({
-      totalReps: integer({ min: 1, max: 30 }),
-      outcomes: array(constantFrom('accepted', 'requestLost', 'replyLost'), { maxLength: 3 }),
+    const stepArbitrary = fc.record({
+      totalReps: fc.integer({ min: 1, max: 30 }),
+      outcomes: fc.array(fc.constantFrom('accepted', 'requestLost', 'replyLost'), { maxLength: 3 }),
     });
-    const property = asyncProperty(
-      array(anyStep, { minLength: 1, maxLength: 5 }),
+    const property = fc.asyncProperty(
+      fc.array(stepArbitrary, { minLength: 1, maxLength: 5 }),
       async (steps) => {
         resetDeviceAndServer();
         for (const { totalReps, outcomes } of steps) {
@@ -77,7 +77,7 @@ describe('totals', () => {
         expect(totals).toEqual(Array(3).fill(sumBy(steps, 'totalReps')));
       },
     );
-    await assert(property);
+    await fc.assert(property);
   });
 
   test('add to the earlier total after a reinstall', async () => {

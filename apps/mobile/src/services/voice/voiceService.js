@@ -18,7 +18,7 @@ const stopSpeech = () => stop().catch((error) => logger.error('Speech.stop faile
 /** Hands the platform one utterance at a time, because its own queue would fall behind the count. */
 class VoiceService {
   #activeCue = null;
-  #waitingCue = null;
+  #pendingCue = null;
 
   /** Call it ahead of the first cue. Android starts its speech engine on the first call to it. */
   prepareVoice() {
@@ -26,7 +26,7 @@ class VoiceService {
       (error) => logger.error('setAudioModeAsync failed', error),
     );
     this.#activeCue = null;
-    this.#waitingCue = null;
+    this.#pendingCue = null;
     stopSpeech();
   }
 
@@ -34,14 +34,14 @@ class VoiceService {
   speakCue(cue) {
     const action = getCueAction(cue, this.#activeCue);
     if (action === 'speak') this.#startUtterance(cue);
-    if (action === 'wait') this.#waitingCue = cue;
+    if (action === 'wait') this.#pendingCue = cue;
     return action !== 'drop';
   }
 
   #startUtterance(cue) {
     const isInterrupting = this.#activeCue !== null;
     this.#activeCue = cue;
-    this.#waitingCue = null;
+    this.#pendingCue = null;
     if (isInterrupting) stopSpeech();
     // A browser reports a cancelled utterance as an error.
     const handleEnd = () => this.#finishUtterance(cue);
@@ -57,7 +57,7 @@ class VoiceService {
   #finishUtterance(cue) {
     if (cue !== this.#activeCue) return;
     this.#activeCue = null;
-    if (this.#waitingCue) this.#startUtterance(this.#waitingCue);
+    if (this.#pendingCue) this.#startUtterance(this.#pendingCue);
   }
 }
 

@@ -9,7 +9,7 @@ import { PasswordField } from './CredentialFields';
 export function DeleteAccountDialog({ isVisible, onClose }) {
   const showToast = useToast();
   const deleteAccount = useDeleteAccount();
-  const { control, submit, reset } = useMutationForm(deleteAccount, {
+  const { control, submitForm, reset } = useMutationForm(deleteAccount, {
     schema: passwordSchema,
     defaultValues: { password: '' },
     onSuccess() {
@@ -41,7 +41,7 @@ export function DeleteAccountDialog({ isVisible, onClose }) {
         label="Delete account"
         variant="danger"
         isLoading={deleteAccount.isPending}
-        onPress={submit}
+        onPress={submitForm}
       />
       <Button label="Cancel" variant="plain" disabled={deleteAccount.isPending} onPress={onClose} />
     </Dialog>

@@ -9,14 +9,14 @@ import { EmailField } from './CredentialFields';
 
 export function PasswordResetForm({ email, onChangeMode }) {
   const sendReset = useSendPasswordReset();
-  const { control, submit, getValues } = useMutationForm(sendReset, {
+  const { control, submitForm, getValues } = useMutationForm(sendReset, {
     schema: passwordResetSchema,
     defaultValues: { email },
   });
 
   return (
     <>
-      <EmailField control={control} returnKeyType="send" onSubmitEditing={submit} />
+      <EmailField control={control} returnKeyType="send" onSubmitEditing={submitForm} />
       <MutationError mutation={sendReset} />
       {sendReset.isSuccess && (
         <Notice
@@ -24,7 +24,7 @@ export function PasswordResetForm({ email, onChangeMode }) {
           message={`If ${sendReset.variables.email} has an account, a reset link is on its way.`}
         />
       )}
-      <Button label="Send reset link" isLoading={sendReset.isPending} onPress={submit} />
+      <Button label="Send reset link" isLoading={sendReset.isPending} onPress={submitForm} />
       <Button
         label="Back to sign-in"
         variant="plain"

@@ -7,7 +7,7 @@ import { EmailField, PasswordField } from './CredentialFields';
 
 export function SignInForm({ email, onChangeMode }) {
   const signIn = useSignIn();
-  const { control, submit, setFocus, getValues } = useMutationForm(signIn, {
+  const { control, submitForm, setFocus, getValues } = useMutationForm(signIn, {
     schema: signInSchema,
     defaultValues: { email, password: '' },
   });
@@ -17,9 +17,9 @@ export function SignInForm({ email, onChangeMode }) {
   return (
     <>
       <EmailField control={control} onSubmitEditing={() => setFocus('password')} />
-      <PasswordField control={control} onSubmitEditing={submit} />
+      <PasswordField control={control} onSubmitEditing={submitForm} />
       <MutationError mutation={signIn} />
-      <Button label="Sign in" isLoading={signIn.isPending} onPress={submit} />
+      <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
       <Column>
         <Button
           label="Create an account"

@@ -28,7 +28,7 @@ function TermsNotice() {
 export function SignUpForm({ email, onChangeMode }) {
   const localName = useProfile().data?.displayName ?? '';
   const signUp = useSignUp();
-  const { control, submit, setFocus, getValues } = useMutationForm(signUp, {
+  const { control, submitForm, setFocus, getValues } = useMutationForm(signUp, {
     schema: signUpSchema,
     defaultValues: {
       displayName: localName === DEFAULT_DISPLAY_NAME ? '' : localName,
@@ -54,10 +54,10 @@ export function SignUpForm({ email, onChangeMode }) {
         control={control}
         autoComplete="new-password"
         hint={`At least ${PASSWORD_MIN_LENGTH} characters.`}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <MutationError mutation={signUp} />
-      <Button label="Create account" isLoading={signUp.isPending} onPress={submit} />
+      <Button label="Create account" isLoading={signUp.isPending} onPress={submitForm} />
       <Button
         label="I already have an account"
         variant="plain"

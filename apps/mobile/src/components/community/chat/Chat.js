@@ -28,7 +28,7 @@ export function Chat({ group }) {
       recipientName={getMemberName(group, message.recipientId)}
       isOwn={message.senderId === userId}
       today={today}
-      onPress={messageSheet.open}
+      onPress={messageSheet.openSheet}
     />
   );
 

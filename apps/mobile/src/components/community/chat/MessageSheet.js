@@ -15,7 +15,7 @@ const REPORT_LABELS = {
   inappropriate: 'Report as inappropriate',
 };
 
-export function MessageSheet({ group, sheet: { item: message, closeThen, modalProps } }) {
+export function MessageSheet({ group, sheet: { item: message, closeAndRun, modalProps } }) {
   const userId = useUserId();
   const deleteMessage = useDeleteMessage();
   const reportMessage = useReportMessage();
@@ -31,7 +31,7 @@ export function MessageSheet({ group, sheet: { item: message, closeThen, modalPr
       icon={Flag}
       title={REPORT_LABELS[reason]}
       trailing={null}
-      onPress={() => closeThen(() => reportMessage.mutate({ groupId, message, reason }))}
+      onPress={() => closeAndRun(() => reportMessage.mutate({ groupId, message, reason }))}
     />
   );
 
@@ -50,14 +50,14 @@ export function MessageSheet({ group, sheet: { item: message, closeThen, modalPr
             color={colors.error}
             trailing={null}
             onPress={() =>
-              closeThen(() => deleteMessage.mutate({ groupId, messageId: message.id }))
+              closeAndRun(() => deleteMessage.mutate({ groupId, messageId: message.id }))
             }
           />
         </Card>
       ) : (
         <Card variant="list">
           {REPORT_REASONS.map(renderReportRow)}
-          <BlockRow memberId={message.senderId} memberName={senderName} closeThen={closeThen} />
+          <BlockRow memberId={message.senderId} memberName={senderName} closeAndRun={closeAndRun} />
         </Card>
       )}
     </Sheet>

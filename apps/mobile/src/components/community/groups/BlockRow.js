@@ -8,8 +8,8 @@ import {
 } from '../../../hooks/community/useServerProfile';
 import { ListRow } from '../../ui';
 
-/** A sheet's row that blocks or unblocks a member. `closeThen` comes from `useItemSheet`. */
-export function BlockRow({ memberId, memberName, closeThen }) {
+/** A sheet's row that blocks or unblocks a member. `closeAndRun` comes from `useItemSheet`. */
+export function BlockRow({ memberId, memberName, closeAndRun }) {
   const requestConfirmation = useConfirm();
   const isBlocked = useBlockedUserIds().includes(memberId);
   const blockMember = useBlockMember();
@@ -32,7 +32,7 @@ export function BlockRow({ memberId, memberName, closeThen }) {
       icon={Ban}
       title={`${isBlocked ? 'Unblock' : 'Block'} ${memberName}`}
       trailing={null}
-      onPress={() => closeThen(isBlocked ? handleUnblock : handleBlock)}
+      onPress={() => closeAndRun(isBlocked ? handleUnblock : handleBlock)}
     />
   );
 }

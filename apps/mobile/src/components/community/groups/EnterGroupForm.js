@@ -15,7 +15,7 @@ export function EnterGroupForm({
   initialValue = '',
   ...fieldProps
 }) {
-  const { control, submit } = useMutationForm(mutation, {
+  const { control, submitForm } = useMutationForm(mutation, {
     schema: z.object({ [name]: schema }),
     defaultValues: { [name]: initialValue },
   });
@@ -29,14 +29,14 @@ export function EnterGroupForm({
         name={name}
         autoComplete="off"
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         {...fieldProps}
       />
       <MutationError mutation={mutation} />
       <Button
         label={submitLabel}
         isLoading={mutation.isPending || mutation.isSuccess}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

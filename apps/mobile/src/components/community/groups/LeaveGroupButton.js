@@ -6,7 +6,7 @@ import { useUserId } from '../../../hooks/community/useAccount';
 import { useLeaveGroup, useOpenGroupList } from '../../../hooks/community/useGroups';
 import { Button } from '../../ui';
 
-function describeLeaving(group, userId) {
+function describeLeaveEffect(group, userId) {
   const successorId = group.memberIds.find((memberId) => memberId !== userId);
   if (!successorId) return 'You’re its last member, so the group and its chat are deleted.';
   if (group.ownerId === userId) return `${getMemberName(group, successorId)} becomes the owner.`;
@@ -21,7 +21,7 @@ export function LeaveGroupButton({ group }) {
   async function handleLeave() {
     const isConfirmed = await requestConfirmation({
       title: `Leave ${group.name}?`,
-      message: describeLeaving(group, userId),
+      message: describeLeaveEffect(group, userId),
       confirmLabel: 'Leave',
       isDestructive: true,
     });

@@ -31,7 +31,7 @@ export function MemberList({ group }) {
         .map(({ platform }) => SOCIAL_PLATFORM_NAMES[platform])
         .join(' · ')}
       trailing={renderBadge(member.id)}
-      onPress={() => memberSheet.open(member)}
+      onPress={() => memberSheet.openSheet(member)}
     />
   );
 

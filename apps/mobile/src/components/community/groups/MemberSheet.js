@@ -29,7 +29,7 @@ function SocialLinkRow({ link }) {
   );
 }
 
-export function MemberSheet({ group, sheet: { item: member, closeThen, modalProps } }) {
+export function MemberSheet({ group, sheet: { item: member, closeAndRun, modalProps } }) {
   const requestConfirmation = useConfirm();
   const userId = useUserId();
   const removeMember = useRemoveMember();
@@ -57,14 +57,18 @@ export function MemberSheet({ group, sheet: { item: member, closeThen, modalProp
       )}
       {member.id !== userId && (
         <Card variant="list">
-          <BlockRow memberId={member.id} memberName={member.displayName} closeThen={closeThen} />
+          <BlockRow
+            memberId={member.id}
+            memberName={member.displayName}
+            closeAndRun={closeAndRun}
+          />
           {group.ownerId === userId && (
             <ListRow
               icon={UserMinus}
               title="Remove from group"
               color={colors.error}
               trailing={null}
-              onPress={() => closeThen(handleRemove)}
+              onPress={() => closeAndRun(handleRemove)}
             />
           )}
         </Card>

@@ -6,9 +6,9 @@ import { useSession, useSessionSummaries } from '../sessions/useSessions';
 
 /**
  * Compares a max test with the personal best at the same second. Returns `{ lead, bestReps, isNewBest }`,
- * or null when there is nothing to race.
+ * or null when there is no best to compare with.
  */
-export function useRace({ isEnabled, view, speakCue }) {
+export function useBestComparison({ isEnabled, view, speakCue }) {
   const { data: summaries } = useSessionSummaries();
   const bestId = useMemo(
     () => (isEnabled && summaries ? findBestMaxTest(summaries)?.id : undefined),

@@ -1,5 +1,5 @@
 /** Returns the Summary's headline. `newBests` is the result of `listNewBests`. */
-export function getPraise({ totalReps, completed, sets }, newBests) {
+export function getSummaryHeadline({ totalReps, completed, sets }, newBests) {
   // A streak grows with any workout, so it says nothing about this one's result.
   if (newBests.some(({ kind }) => kind !== 'streak')) return 'New personal best!';
   if (totalReps === 0) return 'No reps this time';

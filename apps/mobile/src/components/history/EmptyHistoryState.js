@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button, EmptyState } from '../ui';
 
-export function NoWorkoutsState({ icon, message }) {
+export function EmptyHistoryState({ icon, message }) {
   const navigation = useNavigation();
   return (
     <EmptyState icon={icon} title="No workouts yet" message={message}>
