@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 
 import { queryKeys } from '../../config/queryKeys';
 import { useToast } from '../../contexts/ToastContext';
@@ -31,7 +31,8 @@ export function useDismissRefusals() {
 /** The rankable sessions that this account has neither queued nor declined. Null while loading. */
 function useUnseenSessions() {
   const { data: queue } = useUploadQueue();
-  const { data: sessions } = useSessionSummaries();
+  // Deferred, so that the screens show a new session before it is queued.
+  const sessions = useDeferredValue(useSessionSummaries().data);
   return useMemo(
     () => (queue && sessions ? selectUnseenSessions(queue, sessions) : null),
     [queue, sessions],

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { SessionMedia } from '../../components/journal/SessionMedia';
 import { PlanChangeCard } from '../../components/plan/PlanChangeCard';
@@ -18,7 +18,8 @@ import { useLeaveConfirmation } from '../../hooks/workouts/useLeaveConfirmation'
 import { useSaveWorkout } from '../../hooks/workouts/useSaveWorkout';
 
 function DraftSummary({ draft, navigation }) {
-  const { data: summaries } = useSessionSummaries();
+  // Deferred, so that a save opens Home without first searching the history for bests again.
+  const summaries = useDeferredValue(useSessionSummaries().data);
   const { saveWorkout, isSaving, errorMessage } = useSaveWorkout();
   const discardWorkout = useDiscardWorkout();
 
