@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 export const FULL_REP_RISE_DEG = 88;
 export const HALF_REP_RISE_DEG = 40;
 
@@ -61,7 +63,7 @@ export function createSitUps({
 }
 
 export function getRoutineDurationMs(routine) {
-  return routine.reduce((total, { durationMs }) => total + durationMs, 0);
+  return sumBy(routine, 'durationMs');
 }
 
 /** Returns the posture at `timeMs`. The last posture holds after the routine's end. */
@@ -71,5 +73,5 @@ export function getPostureAt(routine, timeMs) {
     if (remainingMs < durationMs) return getPosture(remainingMs / durationMs);
     remainingMs -= durationMs;
   }
-  return routine[routine.length - 1].getPosture(1);
+  return routine.at(-1).getPosture(1);
 }

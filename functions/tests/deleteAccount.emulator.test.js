@@ -82,7 +82,7 @@ describe('deleteAccount', () => {
     expect(await listAuthUserIds()).toContain('uid-max');
   });
 
-  test('hands over an owned group and deletes an empty one', async () => {
+  test('leaves only the group that has another member, who becomes its owner', async () => {
     await callAs('uid-olga', deleteAccount);
     expect(await readCollection('groups')).toMatchObject([{ ownerId: 'uid-max' }]);
   });

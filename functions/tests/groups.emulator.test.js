@@ -48,10 +48,14 @@ describe('createGroup', () => {
     },
   );
 
-  test('gives the group a legible invite code that lasts 14 days', async () => {
+  test('generates an invite code without ambiguous characters', async () => {
     const group = await createAndReadGroup('stranger');
+
     expect(group.inviteCode).toMatch(/^[A-HJKMNP-Z2-9]{8}$/);
-    expect(getInviteLifetimeDays(group)).toBeCloseTo(14, 2);
+  });
+
+  test('sets the invite to expire in 14 days', async () => {
+    expect(getInviteLifetimeDays(await createAndReadGroup('stranger'))).toBeCloseTo(14, 2);
   });
 
   test('drops roles and premium fields from the input', async () => {
@@ -150,12 +154,17 @@ describe('removeMember', () => {
 });
 
 describe('renewInvite', () => {
-  test('gives the owner a new code that lasts 14 days', async () => {
+  test('stores and returns a new code', async () => {
     const { inviteCode } = await callAs('owner', renewInvite, { groupId });
-    const group = await readGroup();
+
     expect(inviteCode).not.toBe('ABCD2345');
-    expect(group.inviteCode).toBe(inviteCode);
-    expect(getInviteLifetimeDays(group)).toBeCloseTo(14, 2);
+    expect((await readGroup()).inviteCode).toBe(inviteCode);
+  });
+
+  test('sets the invite to expire in 14 days', async () => {
+    await callAs('owner', renewInvite, { groupId });
+
+    expect(getInviteLifetimeDays(await readGroup())).toBeCloseTo(14, 2);
   });
 
   test.each([

@@ -1,7 +1,5 @@
 import { CounterPage } from './pages/CounterPage';
-import { expect, test } from './support/fakeCamera';
-
-const MODEL_TIMEOUT = { timeout: 60_000 };
+import { expect, MODEL_TIMEOUT, test } from './support/fakeCamera';
 
 /** Runs in the page. getUserMedia rejects for as long as `window.cameraErrorName` is set. */
 function installCameraError(errorName) {

@@ -45,7 +45,7 @@ test("a mate's message can be reported, and blocking hides it until unblocked", 
   await expect(app.getMessage('Buy my shakes')).toBeVisible();
 });
 
-test("older messages load as the chat scrolls, also behind a blocked member's flood", async ({
+test("older messages load as the chat scrolls, also past pages of a blocked member's messages", async ({
   app,
   page,
 }) => {

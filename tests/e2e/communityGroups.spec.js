@@ -6,7 +6,7 @@ import { COLD_START_TIMEOUT, expect, seedGroupOfTwo, test } from './support/comm
 
 const INVITE_CODE_PATTERN = /^[A-Z0-9]{8}$/;
 
-test("a new group's invite link brings in a guest, across their sign-in", async ({
+test("a new group's invite link adds a guest, across their sign-in", async ({
   app,
   secondApp,
   page,

@@ -4,7 +4,6 @@ import { buildSession } from '../support/buildSession';
 import { createRepsBlock, createRestBlock } from '../support/RunDriver';
 import { CounterPage } from './pages/CounterPage';
 import { SummaryPage } from './pages/SummaryPage';
-import { PREMIUM_RECORDS } from './support/billingRecords';
 import { expect, test } from './support/fixtures';
 
 let counter;
@@ -135,7 +134,7 @@ test.describe('a workout runs to its end', () => {
   }) => {
     const blocks = [createRepsBlock(10), createRestBlock(30), createRepsBlock(10)];
     const customWorkouts = [{ id: 'core', name: 'Core', blocks, updatedAt: 0 }];
-    await app.open({ records: { ...PREMIUM_RECORDS, customWorkouts } });
+    await app.open({ isPremium: true, records: { customWorkouts } });
     await app.getButton('Start workout').first().click();
     await page.getByRole('button', { name: /^Core/ }).click();
     await expect(app.getHeading('Core')).toBeVisible();
@@ -154,7 +153,7 @@ test.describe('a workout runs to its end', () => {
   });
 });
 
-test.describe('racing a personal best of 20 reps, one every 2 s', () => {
+test.describe('a test against a personal best of 20 reps, one every 2 s', () => {
   test.beforeEach(async ({ app }) => {
     const bestTest = buildSession({ type: 'maxtest', day: '2027-01-01', totalReps: 20 });
     await startFromPicker(app, '60-second test', { sessions: [bestTest] });
@@ -169,7 +168,7 @@ test.describe('racing a personal best of 20 reps, one every 2 s', () => {
     await expect(counter.getFigure('Vs best')).toContainText('−3');
   });
 
-  test('celebrates a new best', async ({ app, page }) => {
+  test('announces a new best', async ({ app, page }) => {
     await counter.tapReps(21);
     await expect(app.getHeading('New best!')).toBeVisible();
     await expect.poll(() => app.getSpokenTexts()).toContain('New best!');

@@ -1,9 +1,8 @@
 import { CounterPage } from './pages/CounterPage';
 import { SummaryPage } from './pages/SummaryPage';
 import { expectAccessible } from './support/accessibility';
-import { expect, test } from './support/fakeCamera';
+import { expect, MODEL_TIMEOUT, test } from './support/fakeCamera';
 
-const MODEL_TIMEOUT = { timeout: 60_000 };
 const NO_PERSON_HINT = 'I can’t see you. Move into view';
 
 async function startFreeCount(app, athlete) {

@@ -21,7 +21,7 @@ const EDIT_PATH = '/creator?editId=ladder';
 const LAPSED_STATE = { entitlement: { ...ACTIVE_ENTITLEMENT, active: false } };
 
 const test = baseTest.extend({
-  creator: ({ app }, provideFixture) => provideFixture(new CreatorPage(app)),
+  creator: ({ app }, provideFixture) => provideFixture(new CreatorPage(app.page)),
 });
 
 const openAsPremium = (app, path, records) =>
@@ -160,7 +160,7 @@ test('an edit in progress can be saved after premium expires', async ({ app, pag
   await app.getButton('Edit').click();
   await creator.nameField.fill('Renamed');
 
-  await new PaywallPage(app).replaceBillingState(LAPSED_STATE);
+  await new PaywallPage(app.page).replaceBillingState(LAPSED_STATE);
   await page.clock.fastForward('01:00');
   await creator.saveButton.click();
 

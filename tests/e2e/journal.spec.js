@@ -3,6 +3,7 @@ import { CounterPage } from './pages/CounterPage';
 import { JournalPage } from './pages/JournalPage';
 import { SummaryPage } from './pages/SummaryPage';
 import { expectAccessible } from './support/accessibility';
+import { captureDownload } from './support/captureDownload';
 import { expect, test } from './support/fixtures';
 import { buildMediaRecords } from './support/mediaRecords';
 
@@ -59,17 +60,15 @@ test('a photo survives a reload', async ({ app, page }) => {
   await expectAccessible(page);
 });
 
-test('sharing a photo hands over its file', async ({ app, page }) => {
+test('sharing a photo downloads its file', async ({ app, page }) => {
   await openSavedWorkout(app);
   await journal.takePhoto();
   await journal.photoTiles.click();
   await expect(app.getButton('Share photo')).toBeEnabled();
   await expectAccessible(page);
-  const download = page.waitForEvent('download');
+  const { fileName } = await captureDownload(app.getButton('Share photo'));
 
-  await app.getButton('Share photo').click();
-
-  expect((await download).suggestedFilename()).toMatch(/^upcurl-[\d-]{10}\.png$/);
+  expect(fileName).toMatch(/^upcurl-[\d-]{10}\.png$/);
 });
 
 test('discarding a workout removes its photo', async ({ app, page }) => {

@@ -2,10 +2,7 @@ import { CounterPage } from './pages/CounterPage';
 import { JournalPage } from './pages/JournalPage';
 import { SummaryPage } from './pages/SummaryPage';
 import { expectAccessible } from './support/accessibility';
-import { PREMIUM_RECORDS } from './support/billingRecords';
-import { expect, test } from './support/fakeCamera';
-
-const MODEL_TIMEOUT = { timeout: 60_000 };
+import { expect, MODEL_TIMEOUT, test } from './support/fakeCamera';
 
 let counter;
 let journal;
@@ -19,7 +16,7 @@ test.beforeEach(async ({ app, page, athlete }) => {
   counter = new CounterPage(page);
   journal = new JournalPage(page);
   await athlete.lieReady();
-  await app.open({ records: PREMIUM_RECORDS });
+  await app.open({ isPremium: true });
   await app.getButton('Free count').click();
   await expect(counter.count).toBeVisible(MODEL_TIMEOUT);
 });

@@ -4,7 +4,6 @@ import { CounterPage } from './pages/CounterPage';
 import { SummaryPage } from './pages/SummaryPage';
 import { TrainingPage } from './pages/TrainingPage';
 import { expectAccessible } from './support/accessibility';
-import { PREMIUM_RECORDS } from './support/billingRecords';
 import { expect, test } from './support/fixtures';
 
 let training;
@@ -60,7 +59,7 @@ test('week 2 is locked without Premium, and opens the Paywall', async ({ app, pa
 });
 
 test('week 2 starts with Premium', async ({ app }) => {
-  await app.open({ path: '/plan', records: { ...PREMIUM_RECORDS, plan: buildPlan({ week: 2 }) } });
+  await app.open({ path: '/plan', isPremium: true, records: { plan: buildPlan({ week: 2 }) } });
 
   await app.getButton('Start day 1').click();
 

@@ -7,7 +7,7 @@ const NOW = new Date('2027-01-08T12:00:00');
 const HOUR_MS = 3_600_000;
 
 const test = baseTest.extend({
-  paywall: ({ app }, provideFixture) => provideFixture(new PaywallPage(app)),
+  paywall: ({ app }, provideFixture) => provideFixture(new PaywallPage(app.page)),
 });
 
 test('acceptance 5: the creator opens the Paywall for a guest without a purchase', async ({
@@ -27,7 +27,7 @@ test('acceptance 5: the creator opens the Paywall for a guest without a purchase
 
 test('a purchase unlocks premium for the chosen period', async ({ app, page, paywall }) => {
   await page.clock.install({ time: NOW });
-  await paywall.open();
+  await paywall.openFromSettings();
 
   await page.getByRole('radio', { name: '$4.99 a month' }).click();
   await paywall.subscribeButton.click();
@@ -38,12 +38,12 @@ test('a purchase unlocks premium for the chosen period', async ({ app, page, pay
 
 test('a small phone shows Subscribe without scrolling', async ({ page, paywall }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await paywall.open();
+  await paywall.openFromSettings();
   await expect(paywall.subscribeButton).toBeInViewport({ ratio: 1 });
 });
 
 test('a cancelled purchase says that nothing was charged', async ({ paywall }) => {
-  await paywall.open({ nextOutcome: 'cancelled' });
+  await paywall.openFromSettings({ nextOutcome: 'cancelled' });
 
   await paywall.subscribeButton.click();
 
@@ -54,7 +54,7 @@ test('a cancelled purchase says that nothing was charged', async ({ paywall }) =
 
 test('a pending purchase unlocks premium when the store approves it', async ({ page, paywall }) => {
   await page.clock.install({ time: NOW });
-  await paywall.open({ nextOutcome: 'pending' });
+  await paywall.openFromSettings({ nextOutcome: 'pending' });
   await paywall.subscribeButton.click();
   await expect(paywall.sheet).toContainText('waiting for approval');
 
@@ -66,7 +66,7 @@ test('a pending purchase unlocks premium when the store approves it', async ({ p
 
 test('a subscription expires while the app is open', async ({ page, paywall }) => {
   await page.clock.install({ time: NOW });
-  await paywall.open({
+  await paywall.openFromSettings({
     entitlement: { ...ACTIVE_ENTITLEMENT, expiresAt: NOW.getTime() + HOUR_MS },
   });
   await expect(paywall.unlockedHeading).toBeVisible();
@@ -77,7 +77,7 @@ test('a subscription expires while the app is open', async ({ page, paywall }) =
 });
 
 test('restoring brings a purchase to a new phone', async ({ app, paywall }) => {
-  await paywall.open({ entitlement: ACTIVE_ENTITLEMENT, isOnDevice: false });
+  await paywall.openFromSettings({ entitlement: ACTIVE_ENTITLEMENT, isOnDevice: false });
 
   await app.answerDialog('Restore purchases');
 
@@ -93,7 +93,7 @@ test('restoring from Settings says when there is no purchase', async ({ app }) =
 });
 
 test('the Paywall opens the terms above itself', async ({ app, page, paywall }) => {
-  await paywall.open();
+  await paywall.openFromSettings();
 
   await app.answerDialog('Terms of use');
   await expect(page.getByRole('dialog', { name: 'Terms of use' })).toContainText('Your health');
@@ -116,7 +116,7 @@ test.describe('store errors', () => {
   test.use({ expectedErrors: /Simulated/ });
 
   test('a failed purchase is reported', async ({ paywall }) => {
-    await paywall.open({ nextOutcome: 'failed' });
+    await paywall.openFromSettings({ nextOutcome: 'failed' });
 
     await paywall.subscribeButton.click();
 
@@ -124,7 +124,7 @@ test.describe('store errors', () => {
   });
 
   test('products load on a retry after an outage', async ({ app, paywall }) => {
-    await paywall.open({ isStoreReachable: false });
+    await paywall.openFromSettings({ isStoreReachable: false });
     await expect(paywall.sheet).toContainText('The store couldn’t be reached.');
 
     await paywall.replaceBillingState({ isStoreReachable: true });

@@ -35,3 +35,7 @@ export function buildSession({ day = '2027-01-08', totalReps = 20, ...overrides 
     ...overrides,
   };
 }
+
+/** Builds one session for each entry of `repsByDay`, which maps a day to its `totalReps`. */
+export const buildSessionsByDay = (repsByDay) =>
+  Object.entries(repsByDay).map(([day, totalReps]) => buildSession({ day, totalReps }));

@@ -39,6 +39,14 @@ export class AppPage {
     return this.dialog.getByRole('button', { name: buttonName, exact: true }).click();
   }
 
+  /** Clicks `button` and gives `file` to the file chooser that it opens. */
+  async chooseFile(button, file) {
+    const fileChooserPromise = this.page.waitForEvent('filechooser');
+    await button.click();
+    const fileChooser = await fileChooserPromise;
+    await fileChooser.setFiles(file);
+  }
+
   getSpokenTexts() {
     return this.page.evaluate(() => window.spokenTexts);
   }

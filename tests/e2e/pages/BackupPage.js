@@ -9,11 +9,8 @@ export class BackupPage extends AppPage {
     return captureDownload(this.page.getByRole('button', { name }));
   }
 
-  async importFile(contents, buttonName = 'Import backup') {
-    const fileChooserPromise = this.page.waitForEvent('filechooser');
-    await this.page.getByRole('button', { name: buttonName }).click();
-    const fileChooser = await fileChooserPromise;
-    await fileChooser.setFiles({
+  importFile(contents, buttonName = 'Import backup') {
+    return this.chooseFile(this.page.getByRole('button', { name: buttonName }), {
       name: 'backup.json',
       mimeType: 'application/json',
       buffer: Buffer.from(contents),

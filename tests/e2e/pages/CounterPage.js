@@ -63,9 +63,4 @@ export class CounterPage extends AppPage {
   endWorkout() {
     return this.getButton('End workout').click();
   }
-
-  async endWorkoutEarly() {
-    await this.endWorkout();
-    await this.answerDialog('End workout');
-  }
 }

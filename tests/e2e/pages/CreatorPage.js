@@ -1,14 +1,15 @@
 import { expect } from '@playwright/test';
 
+import { AppPage } from './AppPage';
+
 const DRAG_STEP_COUNT = 12;
 
-export class CreatorPage {
-  constructor(app) {
-    this.app = app;
-    this.page = app.page;
-    this.nameField = app.page.getByLabel('Workout name');
-    this.blocks = app.page.getByRole('group', { name: /^Block \d+/ });
-    this.saveButton = app.getButton('Save workout');
+export class CreatorPage extends AppPage {
+  constructor(page) {
+    super(page);
+    this.nameField = page.getByLabel('Workout name');
+    this.blocks = page.getByRole('group', { name: /^Block \d+/ });
+    this.saveButton = this.getButton('Save workout');
   }
 
   getAmountField(index) {
@@ -18,7 +19,7 @@ export class CreatorPage {
   /** `kind` is 'reps', 'timed' or 'rest'. */
   async addBlock(kind, amountText) {
     const index = await this.blocks.count();
-    await this.app.getButton(`Add ${kind} block`).click();
+    await this.getButton(`Add ${kind} block`).click();
     await this.getAmountField(index).fill(amountText);
   }
 

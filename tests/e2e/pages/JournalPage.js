@@ -16,10 +16,8 @@ export class JournalPage extends AppPage {
   }
 
   /** A browser's system camera is its file chooser. */
-  async choosePhotoFile(file = PHOTO_PATH) {
-    const fileChooser = this.page.waitForEvent('filechooser');
-    await this.getButton('Take photo').click();
-    await (await fileChooser).setFiles(file);
+  choosePhotoFile(file = PHOTO_PATH) {
+    return this.chooseFile(this.getButton('Take photo'), file);
   }
 
   async takePhoto() {

@@ -23,6 +23,9 @@ import {
 import { encodeY4m, overwriteInPlace } from './camera/y4mFile';
 import { expect, test as appTest } from './fixtures';
 
+/** Options for a wait that includes loading the pose model. */
+export const MODEL_TIMEOUT = { timeout: 60_000 };
+
 const FRAMES_PER_REP = 10;
 const FRAMES_BETWEEN_REPS = 3;
 

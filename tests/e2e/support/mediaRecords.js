@@ -1,3 +1,4 @@
+import { DAY_MS } from '@upcurl/functions/shared/periods';
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 
@@ -5,7 +6,6 @@ import { toDay } from '../../../apps/mobile/src/domain/progress/calendarDay';
 import { MEDIA_PAGE_PREFIX, MEDIA_PAGE_SIZE } from '../../../dev/media/mediaKeys';
 
 const NEWEST_TIMESTAMP = Date.parse('2027-01-08T12:00:00');
-const DAY_MS = 86_400_000;
 
 function buildPhotoItem(index) {
   const createdAt = NEWEST_TIMESTAMP - index * DAY_MS;

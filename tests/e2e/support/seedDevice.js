@@ -36,7 +36,7 @@ function writeBrowserStorage({ localEntries, indexedEntries }) {
 /** Stores the data of a user who has finished onboarding. `records` maps record keys to their data. */
 export async function seedDevice(
   page,
-  { profile, settings, sessions = [], isPremium = false, records, largeRecords } = {},
+  { profile, settings, sessions = [], isPremium = false, records } = {},
 ) {
   const monthIndexes = groupBy(sessions.map(toSessionSummary), ({ day }) =>
     getMonthIndexKey(getMonthKey(day)),
@@ -62,6 +62,6 @@ export async function seedDevice(
       ...(isPremium && PREMIUM_RECORDS),
       ...records,
     }),
-    indexedEntries: encodeEntries({ ...sessionRecords, ...largeRecords }),
+    indexedEntries: encodeEntries(sessionRecords),
   });
 }

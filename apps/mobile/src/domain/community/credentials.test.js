@@ -5,11 +5,15 @@ import { signInSchema, signUpSchema } from './credentials';
 const FIELDS = { displayName: 'Ana', email: 'ana@example.com', password: 'eight ch' };
 
 describe('signInSchema', () => {
-  test('trims the email and leaves the password as typed', () => {
-    expect(signInSchema.parse({ email: ' ana@example.com ', password: ' abc ' })).toEqual({
+  test('trims the email', () => {
+    expect(signInSchema.parse({ ...FIELDS, email: ' ana@example.com ' })).toEqual({
       email: 'ana@example.com',
-      password: ' abc ',
+      password: FIELDS.password,
     });
+  });
+
+  test('does not trim the password', () => {
+    expect(signInSchema.parse({ ...FIELDS, password: ' abc ' }).password).toBe(' abc ');
   });
 });
 

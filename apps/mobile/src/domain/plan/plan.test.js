@@ -41,10 +41,12 @@ describe('createPlan', () => {
 });
 
 describe('skipSession', () => {
-  test('marks the session and moves to the next day', () => {
-    const plan = skipNextSession(buildPlan());
+  test('marks the session as skipped', () => {
+    expect(skipNextSession(buildPlan()).sessions[0].status).toBe('skipped');
+  });
 
-    expect([plan.sessions[0].status, plan.day]).toEqual(['skipped', 2]);
+  test('advances to the next day', () => {
+    expect(skipNextSession(buildPlan()).day).toBe(2);
   });
 
   test('keeps the targets and the miss count', () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { buildSession } from '../../../../../tests/support/buildSession';
+import { buildSession, buildSessionsByDay } from '../../../../../tests/support/buildSession';
 import { addDaysToDay } from './calendarDay';
 import { buildPeriodReport, getAllTimePeriod, getRepChange } from './periodReport';
 import { getPeriod } from './periods';
@@ -10,13 +10,10 @@ import { getRepTotals } from './totals';
 const TODAY = '2027-01-08';
 const WEEK = getPeriod('week', TODAY);
 
-const buildSessions = (repsByDay) =>
-  Object.entries(repsByDay).map(([day, totalReps]) => buildSession({ day, totalReps }));
-
 describe('a week report', () => {
   const report = buildPeriodReport(
     [
-      ...buildSessions({ '2027-01-03': 99, '2027-01-04': 10, '2027-01-07': 20 }),
+      ...buildSessionsByDay({ '2027-01-03': 99, '2027-01-04': 10, '2027-01-07': 20 }),
       buildSession({ day: '2027-01-07', totalReps: 30, maxSetReps: 15 }),
       buildSession({ day: '2027-01-08', totalReps: 40, type: 'assessment' }),
     ],
@@ -70,7 +67,7 @@ test('the buckets of every period sum to the total that getRepTotals gives', () 
 });
 
 describe('getRepChange', () => {
-  const sessions = buildSessions({ '2027-01-01': 40, '2027-01-02': 60, '2027-01-05': 50 });
+  const sessions = buildSessionsByDay({ '2027-01-01': 40, '2027-01-02': 60, '2027-01-05': 50 });
 
   test('compares a week in progress with the same days of the previous week', () => {
     expect(getRepChange(sessions, WEEK, TODAY)).toEqual({ percent: 25, isPartial: true });
@@ -81,7 +78,7 @@ describe('getRepChange', () => {
   });
 
   test('does not extend a shorter previous month into the current one', () => {
-    const marchSessions = buildSessions({ '2027-02-10': 10, '2027-03-01': 20 });
+    const marchSessions = buildSessionsByDay({ '2027-02-10': 10, '2027-03-01': 20 });
     const march = getPeriod('month', '2027-03-30');
     expect(getRepChange(marchSessions, march, '2027-03-30').percent).toBe(100);
   });

@@ -5,7 +5,7 @@ export const getLongestStreak = (activeDays) =>
   activeDays.reduce((longest, { streakLength }) => Math.max(longest, streakLength), 0);
 
 /**
- * Returns the length of the streak that is alive on `today`. Yesterday's streak lasts until midnight.
+ * Returns the length of the streak that is current on `today`. Yesterday's streak lasts until midnight.
  * A streak may start or end tomorrow, because travelling west can set the local date back.
  */
 export function getCurrentStreak(summaries, today) {

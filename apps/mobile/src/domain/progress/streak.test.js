@@ -14,7 +14,7 @@ test('two workouts on one day add one day to the streak', () => {
   expect(getCurrentStreak(sessions, '2027-01-08')).toBe(2);
 });
 
-test("yesterday's streak is alive today", () => {
+test("yesterday's streak is still current today", () => {
   expect(getCurrentStreak(buildSessions('2026-12-31', '2027-01-01'), '2027-01-02')).toBe(2);
 });
 

@@ -1,13 +1,11 @@
 import { expect, test } from 'vitest';
 
-import { buildSession } from '../../../../../tests/support/buildSession';
+import { buildSession, buildSessionsByDay } from '../../../../../tests/support/buildSession';
 import { getRepTotals } from './totals';
 
 test('each total covers its calendar period, with a week that starts in the previous year', () => {
   const repsByDay = { '2026-12-27': 1, '2026-12-28': 2, '2027-01-01': 4, '2027-01-03': 8 };
-  const sessions = Object.entries(repsByDay).map(([day, totalReps]) =>
-    buildSession({ day, totalReps }),
-  );
+  const sessions = buildSessionsByDay(repsByDay);
   expect(getRepTotals(sessions, '2027-01-03')).toEqual({
     today: 8,
     week: 14,

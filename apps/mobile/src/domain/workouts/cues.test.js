@@ -19,7 +19,7 @@ const createTwoSets = (firstTarget, secondTarget) =>
 
 const startWorkout = (workout) => new RunDriver(workout).completeCountdown().clearCues();
 
-test('a whole workout can be followed by ear', () => {
+test('a workout speaks its countdown, counts, rest and result in order', () => {
   const driver = new RunDriver(createTwoSets(2, 1)).completeCountdown();
   driver.addAttempts(2).advanceSeconds(30).addAttempts(1);
   expect(driver.cueTexts).toEqual([

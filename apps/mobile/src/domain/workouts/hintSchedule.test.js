@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { createHintSchedule } from './hintSchedule';
 
-test('a lasting problem is repeated less and less often', () => {
+test('the delay before a hint repeats doubles each time', () => {
   const schedule = createHintSchedule();
   const spokenSeconds = range(120).filter((second) => {
     const isDue = schedule.isHintDue('noPerson', second * 1000);
@@ -13,13 +13,13 @@ test('a lasting problem is repeated less and less often', () => {
   expect(spokenSeconds).toEqual([0, 15, 45, 105]);
 });
 
-test('a different problem is due at once', () => {
+test('a different hint is due immediately', () => {
   const schedule = createHintSchedule();
   schedule.recordHint('noPerson', 0);
   expect(schedule.isHintDue('tooClose', 1)).toBe(true);
 });
 
-test('a problem that returns after the history is cleared is due at once', () => {
+test('a hint is due immediately after clearHistory', () => {
   const schedule = createHintSchedule();
   schedule.recordHint('noPerson', 0);
   schedule.clearHistory();

@@ -54,6 +54,8 @@ const stepArbitrary = fc.record({
 });
 const stepsArbitrary = fc.array(stepArbitrary, { minLength: 40, maxLength: 120 });
 
+const getProgress = (run) => getRunView(run).progress ?? 0;
+
 /** Calls `checkStep(run, runBeforeEvent)` after each random event of random workouts. */
 function assertForEachStep(checkStep) {
   fc.assert(
@@ -124,7 +126,7 @@ test('nothing counts in setup, a countdown, a rest, a pause or after the end', (
   });
 });
 
-test('every state survives being stored as a draft', () => {
+test('every state round-trips through JSON and workoutRunSchema', () => {
   assertForEachStep((run) => {
     expect(workoutRunSchema.parse(JSON.parse(JSON.stringify(run)))).toEqual(run);
   });
@@ -138,10 +140,14 @@ test('every state makes a valid session whose total is its counted reps', () => 
   });
 });
 
-test('progress only rises, and stops at 1', () => {
+test('progress never decreases', () => {
   assertForEachStep((run, runBeforeEvent) => {
-    const progress = getRunView(run).progress ?? 0;
-    expect(progress).toBeGreaterThanOrEqual(getRunView(runBeforeEvent).progress ?? 0);
-    expect(progress).toBeLessThanOrEqual(1);
+    expect(getProgress(run)).toBeGreaterThanOrEqual(getProgress(runBeforeEvent));
+  });
+});
+
+test('progress never exceeds 1', () => {
+  assertForEachStep((run) => {
+    expect(getProgress(run)).toBeLessThanOrEqual(1);
   });
 });

@@ -33,7 +33,7 @@ describe('setup', () => {
     expect(new RunDriver(MAX_TEST_WORKOUT).dispatchEvent('interrupt').phase).toBe('setup');
   });
 
-  test('and the countdown are no progress', () => {
+  test('and the countdown do not count as progress', () => {
     expect(
       hasProgress(new RunDriver(MAX_TEST_WORKOUT).startCountdown().advanceSeconds(4).run),
     ).toBe(false);

@@ -158,14 +158,23 @@ describe('the synced flag', () => {
 });
 
 describe('a refusal', () => {
-  test('drops the result, reports it and keeps the session', async () => {
+  async function uploadRefusedSession() {
     await saveSession();
     leaderboard.outcomes = ['refused'];
-    expect(await uploadQueue()).toMatchObject({
-      results: [],
-      pendingSessions: [],
-      refusalCount: 1,
-    });
+    return uploadQueue();
+  }
+
+  test('removes the result from the queue', async () => {
+    expect(await uploadRefusedSession()).toMatchObject({ results: [], pendingSessions: [] });
+  });
+
+  test('increments refusalCount', async () => {
+    expect((await uploadRefusedSession()).refusalCount).toBe(1);
+  });
+
+  test('keeps the session, unsynced', async () => {
+    await uploadRefusedSession();
+
     expect(await listSyncedFlags()).toEqual([false]);
   });
 

@@ -13,7 +13,7 @@ vi.mock('expo-crypto', () => import('node:crypto'));
 
 beforeEach(() => storedValues.clear());
 
-test('a session that is applied twice at once advances the plan by one day', async () => {
+test('a session that is applied twice concurrently advances the plan by one day', async () => {
   const plan = buildPlan();
   const session = buildPlanSession(plan);
   await planService.writePlan(plan);

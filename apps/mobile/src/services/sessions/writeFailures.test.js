@@ -39,7 +39,7 @@ test('a retry of a save that failed at any write stores the session once', async
   expect(writeCount).toBe(2);
 });
 
-test('a deletion that fails at any write leaves its session whole or gone', async () => {
+test('a deletion that fails at any write leaves its session intact or deleted', async () => {
   const [deletedSession, ...otherSessions] = savedSessions;
   const writeCount = await failEachWrite(
     () => sessionService.deleteSession(deletedSession),

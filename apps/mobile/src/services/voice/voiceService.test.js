@@ -25,7 +25,7 @@ test("the voice mixes with the user's music and ignores the silent switch", () =
 });
 
 test.each(['count', 'announcement', 'alert', 'hint'])(
-  'a number cuts off a cue of kind %s',
+  'a count interrupts a cue of kind %s',
   (kind) => {
     speakCue(kind, 'earlier');
     speakCue('count', '2');

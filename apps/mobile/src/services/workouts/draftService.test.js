@@ -25,7 +25,7 @@ test('of several waiting writes only the last is stored', async () => {
   expect(await draftService.readDraft()).toEqual(buildRun(3));
 });
 
-test('a write in progress does not bring back a cleared draft', async () => {
+test('a write in progress does not restore a cleared draft', async () => {
   await Promise.all([draftService.writeDraft(buildRun(1)), draftService.clearDraft()]);
   expect(await draftService.readDraft()).toBeNull();
 });
