@@ -59,10 +59,10 @@ export function useHistoryConsent() {
     },
   );
 
-  const hasNothingToAsk = !isHistoryOwner && unseenSessions?.length === 0;
+  const isConsentUnneeded = !isHistoryOwner && unseenSessions?.length === 0;
   useEffect(() => {
-    if (hasNothingToAsk) submitAnswer({ isAccepted: true });
-  }, [hasNothingToAsk, submitAnswer]);
+    if (isConsentUnneeded) submitAnswer({ isAccepted: true });
+  }, [isConsentUnneeded, submitAnswer]);
 
   return { isRequired: !isHistoryOwner && unseenSessions?.length > 0, submitAnswer, isError };
 }
@@ -84,15 +84,15 @@ export function useUploadSync() {
   const { data: queue } = useUploadQueue();
   const isHistoryOwner = useIsHistoryOwner();
   const unseenSessions = useUnseenSessions();
-  const { mutate: enqueue } = useQueueMutation((sessions) =>
+  const { mutate: enqueueSessions } = useQueueMutation((sessions) =>
     uploadService.enqueueSessions(userId, sessions),
   );
 
   useEffect(() => {
     // A queue that replaces an unreadable one has seen nothing, and must not resend the history.
     const unsyncedSessions = unseenSessions?.filter(({ synced }) => !synced) ?? [];
-    if (isHistoryOwner && unsyncedSessions.length > 0) enqueue(unsyncedSessions);
-  }, [isHistoryOwner, unseenSessions, enqueue]);
+    if (isHistoryOwner && unsyncedSessions.length > 0) enqueueSessions(unsyncedSessions);
+  }, [isHistoryOwner, unseenSessions, enqueueSessions]);
 
   const hasUploads = queue?.results.length > 0 || queue?.pendingSessions.length > 0;
   useSyncTask({

@@ -13,7 +13,7 @@ import { Readout } from '../../components/counter/Readout';
 import { SourceSheet } from '../../components/counter/SourceSheet';
 import { TapPad } from '../../components/counter/TapPad';
 import { Column, Notice, QueryBoundary } from '../../components/ui';
-import { NoWorkoutState } from '../../components/workouts/NoWorkoutState';
+import { NoActiveWorkoutState } from '../../components/workouts/NoActiveWorkoutState';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { getWorkoutName } from '../../domain/workouts/workout';
 import { endRun, resumeRun } from '../../domain/workouts/workoutEngine';
@@ -130,7 +130,7 @@ function Counter({ initialRun, settings, navigation }) {
 export function CounterScreen({ navigation }) {
   const draft = useInitialDraft();
   const settingsQuery = useSettings();
-  if (!draft) return <NoWorkoutState />;
+  if (!draft) return <NoActiveWorkoutState />;
   return (
     <QueryBoundary queries={[settingsQuery]} errorMessage="Your settings couldn’t be read.">
       {(settings) => (

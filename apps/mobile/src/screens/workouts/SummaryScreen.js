@@ -7,7 +7,7 @@ import { CompletionHeader } from '../../components/summary/CompletionHeader';
 import { NewBestList } from '../../components/summary/NewBestList';
 import { SessionReport } from '../../components/summary/SessionReport';
 import { Button, Entrance, Notice, Screen } from '../../components/ui';
-import { NoWorkoutState } from '../../components/workouts/NoWorkoutState';
+import { NoActiveWorkoutState } from '../../components/workouts/NoActiveWorkoutState';
 import { listNewBests } from '../../domain/progress/personalBests';
 import { createSession } from '../../domain/sessions/createSession';
 import { hasResult } from '../../domain/workouts/workoutRun';
@@ -63,6 +63,6 @@ function DraftSummary({ draft, navigation }) {
 
 export function SummaryScreen({ navigation }) {
   const draft = useInitialDraft();
-  if (!hasResult(draft)) return <NoWorkoutState />;
+  if (!hasResult(draft)) return <NoActiveWorkoutState />;
   return <DraftSummary draft={draft} navigation={navigation} />;
 }

@@ -4,7 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { Button, EmptyState, Screen } from '../ui';
 
 /** Shown when a browser's history returns to a workout that has been saved or discarded. */
-export function NoWorkoutState() {
+export function NoActiveWorkoutState() {
   const navigation = useNavigation();
   return (
     <Screen>
