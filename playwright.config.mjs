@@ -7,8 +7,7 @@ const port = Number(process.env.E2E_PORT ?? 8090);
 export default defineConfig({
   testDir: 'tests/e2e',
   testMatch: '*.spec.js',
-  // Tests that run the pose model need a core for the worker and a core for the page.
-  workers: 1,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },
