@@ -92,11 +92,12 @@ test('restoring from Settings says when there is no purchase', async ({ app }) =
   await expect(app.getText('No active subscription was found')).toBeVisible();
 });
 
-test('the Paywall opens the terms above itself', async ({ app, page, paywall }) => {
+test('closing the terms returns to the Paywall', async ({ app, page, paywall }) => {
   await paywall.openFromSettings();
 
   await app.answerDialog('Terms of use');
   await expect(page.getByRole('dialog', { name: 'Terms of use' })).toContainText('Your health');
+  await expectAccessible(page);
   await app.answerDialog('Close');
 
   await expect(paywall.subscribeButton).toBeVisible();

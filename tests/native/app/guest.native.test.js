@@ -81,13 +81,13 @@ describe('a new user', () => {
 });
 
 describe('a guest', () => {
-  test('opens the terms over the Paywall', async () => {
+  test('opens the terms in the sheet of the Paywall', async () => {
     await launchApp('workouts');
 
     await pressControl(/Create workout/);
     await pressControl('Terms of use');
 
-    expect(listModalTitles()).toEqual(['Upcurl Premium', 'Terms of use']);
+    expect(listModalTitles()).toEqual(['Terms of use']);
   });
 
   test('gets a second question once the first has closed', async () => {

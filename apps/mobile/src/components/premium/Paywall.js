@@ -1,6 +1,9 @@
+import { useState } from 'react';
+
 import { useIsShortWindow } from '../../hooks/app/useIsShortWindow';
 import { useHasBilling } from '../../hooks/premium/usePurchases';
-import { Button, CompletionMark, Heading, HeroCard, ScreenBody, SheetFrame } from '../ui';
+import { LegalDocument } from '../legal/LegalDocument';
+import { Button, Column, CompletionMark, Heading, HeroCard, ScreenBody, SheetFrame } from '../ui';
 import { BenefitList, BENEFITS } from './BenefitList';
 import { NoBillingNotice } from './NoBillingNotice';
 import { PurchasePanel } from './PurchasePanel';
@@ -11,6 +14,7 @@ const DEFAULT_HEADLINE = 'Make every rep count';
 export function Paywall({ isVisible, feature, status, onPurchasePending, onClose }) {
   const hasBilling = useHasBilling();
   const isShortWindow = useIsShortWindow();
+  const [legalDocument, setLegalDocument] = useState(null);
   const isPremium = status === 'active';
   const offerHeadline = BENEFITS[feature]?.headline ?? DEFAULT_HEADLINE;
   const benefitsCard = (
@@ -22,20 +26,33 @@ export function Paywall({ isVisible, feature, status, onPurchasePending, onClose
     </HeroCard>
   );
   return (
-    <SheetFrame title="Upcurl Premium" isVisible={isVisible} onClose={onClose}>
-      {hasBilling && !isPremium ? (
-        <PurchasePanel
-          header={benefitsCard}
-          status={status}
-          onPurchasePending={onPurchasePending}
-        />
-      ) : (
+    <SheetFrame
+      title={legalDocument?.title ?? 'Upcurl Premium'}
+      isVisible={isVisible}
+      onClose={legalDocument ? () => setLegalDocument(null) : onClose}
+    >
+      {legalDocument && (
         <ScreenBody>
-          {isPremium && <CompletionMark />}
-          {benefitsCard}
-          {isPremium ? <Button label="Continue" onPress={onClose} /> : <NoBillingNotice />}
+          <LegalDocument {...legalDocument} />
         </ScreenBody>
       )}
+      {/* Stays mounted under a legal document, which keeps the chosen product. */}
+      <Column display={legalDocument ? 'none' : 'flex'} flexShrink={1}>
+        {hasBilling && !isPremium ? (
+          <PurchasePanel
+            header={benefitsCard}
+            status={status}
+            onPurchasePending={onPurchasePending}
+            onOpenDocument={setLegalDocument}
+          />
+        ) : (
+          <ScreenBody>
+            {isPremium && <CompletionMark />}
+            {benefitsCard}
+            {isPremium ? <Button label="Continue" onPress={onClose} /> : <NoBillingNotice />}
+          </ScreenBody>
+        )}
+      </Column>
     </SheetFrame>
   );
 }

@@ -40,7 +40,7 @@ function PurchaseNotice({ buyMutation, status }) {
 }
 
 /** The body and the pinned footer of the Paywall while it sells. */
-export function PurchasePanel({ header, status, onPurchasePending }) {
+export function PurchasePanel({ header, status, onPurchasePending, onOpenDocument }) {
   const productsQuery = useProducts();
   const buyMutation = useBuyProduct({ onPurchasePending });
   const restoreMutation = useRestorePurchases();
@@ -86,7 +86,7 @@ export function PurchasePanel({ header, status, onPurchasePending }) {
             disabled={buyMutation.isPending}
             onPress={handleRestore}
           />
-          <LegalLinks />
+          <LegalLinks onOpenDocument={onOpenDocument} />
         </Column>
       </ScreenBody>
       {selectedProduct && (
