@@ -3,7 +3,7 @@ import { SummaryPage } from './pages/SummaryPage';
 import { expectAccessible } from './support/accessibility';
 import { expect, MODEL_TIMEOUT, test } from './support/fakeCamera';
 
-const NO_PERSON_HINT = 'I can’t see you. Move into view';
+const NO_PERSON_HINT = 'I can’t see you. Get your whole body in view';
 
 async function startFreeCount(app, athlete) {
   const counter = new CounterPage(app.page);

@@ -8,7 +8,7 @@ export const REFUSAL_TEXTS = {
 
 /** What to change, for each framing issue of the rep counter, a stalled or slow camera and a user not yet lying. */
 export const HINT_TEXTS = {
-  noPerson: 'I can’t see you. Move into view',
+  noPerson: 'I can’t see you. Get your whole body in view',
   tooClose: 'Too close. Move the phone back',
   tooDark: 'Too dark. Turn on a light',
   notSideOn: 'Turn side-on to the phone',
