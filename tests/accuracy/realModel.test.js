@@ -68,7 +68,7 @@ describe('with a second person', () => {
   const drawAthlete = (timeMs) => drawFigure(getPostureAt(THREE_REPS, timeMs));
   const drawWalker = (timeMs, offsetY) =>
     `<g transform="translate(0,${offsetY})">${drawFigure(getPostureAt(WALK, timeMs), BYSTANDER_SHIRT)}</g>`;
-  const KNEELER = `<g transform="translate(620,0) scale(-1,1)">${drawFigure(KNEELING, BYSTANDER_SHIRT)}</g>`;
+  const KNEELING_BYSTANDER = `<g transform="translate(620,0) scale(-1,1)">${drawFigure(KNEELING, BYSTANDER_SHIRT)}</g>`;
 
   /** Returns how far the shoulder or the hip is from the athlete's, in the scene's units. */
   function getSkeletonError({ keypoints, frameWidth, timestampMs }) {
@@ -84,7 +84,7 @@ describe('with a second person', () => {
 
   test.each([
     ['walks past', (timeMs) => drawWalker(timeMs, -25)],
-    ['kneels at the feet', () => KNEELER],
+    ['kneels at the feet', () => KNEELING_BYSTANDER],
   ])(
     'the skeleton and the count stay on the athlete when someone %s',
     async (_name, drawBystander) => {

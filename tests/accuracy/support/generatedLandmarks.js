@@ -7,7 +7,7 @@ import { SCENE_HEIGHT, SCENE_WIDTH } from '../../../dev/athlete/scene';
 import { createCountingRun } from './countingRun';
 
 // Room above the scene for a standing figure.
-const HEADROOM = 200;
+const TOP_MARGIN = 200;
 const NEAR_SIDE = { offset: 0, score: 0.8 };
 const FAR_SIDE = { offset: 8, score: 0.55 };
 
@@ -20,7 +20,7 @@ function getLandmarks(posture) {
   const entries = Object.keys(KEYPOINT).map((name) => {
     const { x, y } = joints[name.replace(/^(left|right)/, '').toLowerCase()] ?? joints.head;
     const { offset, score } = name.startsWith('left') ? FAR_SIDE : NEAR_SIDE;
-    return [name, { x, y: y + HEADROOM - offset, score }];
+    return [name, { x, y: y + TOP_MARGIN - offset, score }];
   });
   return Object.fromEntries(entries);
 }
@@ -55,7 +55,7 @@ export function countLandmarks(routine, options = {}) {
     run.addPose({
       timestampMs,
       frameWidth: SCENE_WIDTH,
-      frameHeight: SCENE_HEIGHT + HEADROOM,
+      frameHeight: SCENE_HEIGHT + TOP_MARGIN,
       luminance,
       keypoints: Object.keys(KEYPOINT)
         .map((name) => landmarks[name])

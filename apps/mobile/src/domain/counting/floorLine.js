@@ -9,7 +9,7 @@ const MAX_SIDE_ON_ELEVATION_DEG = 30;
 const MAX_OBLIQUE_ELEVATION_DEG = 50;
 const ELEVATION_DEG_PER_SHOULDER_SPREAD = 80;
 
-function couldBeLying({ torsoElevationDeg, shoulderSpread }) {
+function isWithinLyingRange({ torsoElevationDeg, shoulderSpread }) {
   const maxElevationDeg = clamp(
     shoulderSpread * ELEVATION_DEG_PER_SHOULDER_SPREAD,
     MAX_SIDE_ON_ELEVATION_DEG,
@@ -24,7 +24,7 @@ export function createFloorLine() {
   let floorDeg = null;
 
   function update(body) {
-    if (!couldBeLying(body)) return;
+    if (!isWithinLyingRange(body)) return;
     lyingBodies = lyingBodies.filter(
       ({ timestampMs }) => body.timestampMs - timestampMs < WINDOW_MS,
     );

@@ -17,12 +17,12 @@ const MAJORITY = 0.7;
 
 const hasIssue = ({ issue }) => issue !== null;
 
-function diagnosePoorView(pose, body) {
+function getViewIssue(pose, body) {
   if (pose.luminance < DARK_LUMINANCE) return 'tooDark';
   return body.viewIssue ?? 'noPerson';
 }
 
-function diagnosePosition(body, { isLying, isRepUnderWay }) {
+function getPositionIssue(body, { isLying, isRepUnderWay }) {
   if (isLying) return body.hipAngleDeg >= STRAIGHT_LEGS_HIP_ANGLE_DEG ? 'kneesNotBent' : null;
   return isRepUnderWay ? null : 'notLying';
 }
@@ -45,10 +45,11 @@ export function createFramingMonitor() {
   function selectIssue() {
     if (holdsForMajority(RECOVERY_WINDOW_MS, ({ issue }) => issue === null)) return null;
     const frameCounts = countBy(frames.filter(hasIssue), 'issue');
-    const commonestIssue = maxBy(Object.keys(frameCounts), (issue) => frameCounts[issue]);
-    // Any mix of issues raises the commonest, but it takes one steady issue to replace it.
-    const isEvidence = framingIssue === null ? hasIssue : ({ issue }) => issue === commonestIssue;
-    return holdsForMajority(ISSUE_WINDOW_MS, isEvidence) ? commonestIssue : framingIssue;
+    const mostFrequentIssue = maxBy(Object.keys(frameCounts), (issue) => frameCounts[issue]);
+    // Any mix of issues raises the most frequent one, but only one steady issue replaces it.
+    const isEvidence =
+      framingIssue === null ? hasIssue : ({ issue }) => issue === mostFrequentIssue;
+    return holdsForMajority(ISSUE_WINDOW_MS, isEvidence) ? mostFrequentIssue : framingIssue;
   }
 
   /** @param {{ isLying: boolean, isRepUnderWay: boolean }} activity */
@@ -58,7 +59,7 @@ export function createFramingMonitor() {
     if (body.confidence >= MIN_REP_CONFIDENCE) confidentAtMs = timestampMs;
     const isViewClear =
       body.viewIssue === null && timestampMs - confidentAtMs <= CONFIDENCE_TIMEOUT_MS;
-    const issue = isViewClear ? diagnosePosition(body, activity) : diagnosePoorView(pose, body);
+    const issue = isViewClear ? getPositionIssue(body, activity) : getViewIssue(pose, body);
 
     frames = frames.filter((frame) => timestampMs - frame.timestampMs <= ISSUE_WINDOW_MS);
     frames.push({ timestampMs, issue, isReady: activity.isLying && issue === null });

@@ -74,7 +74,7 @@ function getRefusalReason(depthOk, durationMs) {
 }
 
 // In a view that cannot be counted, a few stray poses pass as usable and can resemble a rep.
-function wasSeenClearly(movement) {
+function meetsTrackingThresholds(movement) {
   const poseCount = movement.at(-1).poseIndex - movement[0].poseIndex + 1;
   return (
     movement.length >= MIN_USABLE_POSE_FRACTION * poseCount &&
@@ -83,9 +83,9 @@ function wasSeenClearly(movement) {
   );
 }
 
-/** Returns the RepEvent of a finished movement, or null if it was not seen clearly. */
+/** Returns the RepEvent of a finished movement, or null below the tracking thresholds. */
 export function evaluateAttempt(movement) {
-  if (!wasSeenClearly(movement)) return null;
+  if (!meetsTrackingThresholds(movement)) return null;
   const durationMs = measureRepDurationMs(movement);
   const depthOk = movement.some(isUp);
   return {

@@ -18,7 +18,7 @@ const LYING_JOINTS = { shoulder: [90, 150], hip: [150, 150], knee: [180, 115] };
 const LYING = createKeypoints(LYING_JOINTS);
 const SITTING = createKeypoints({ ...LYING_JOINTS, shoulder: [150, 90] });
 const STANDING = createKeypoints({ shoulder: [200, 30], hip: [200, 90], knee: [200, 135] });
-const NOBODY = createKeypoints(LYING_JOINTS, 0.05);
+const LOW_CONFIDENCE = createKeypoints(LYING_JOINTS, 0.05);
 
 /** Returns the state after `[timestampMs, keypoints]` detections. */
 function trackDetections(...detections) {
@@ -44,11 +44,11 @@ test('a standing person does not pull the crop away', () => {
 });
 
 test('the target outlasts a short dropout', () => {
-  expect(trackDetections([0, LYING], [400, NOBODY]).target).not.toBeNull();
+  expect(trackDetections([0, LYING], [400, LOW_CONFIDENCE]).target).not.toBeNull();
 });
 
 test('a long dropout restarts the search', () => {
-  expect(trackDetections([0, LYING], [1000, NOBODY])).toEqual(createTrackingState());
+  expect(trackDetections([0, LYING], [1000, LOW_CONFIDENCE])).toEqual(createTrackingState());
 });
 
 test('a person who only sits is released, so that a search can find the athlete', () => {
