@@ -25,7 +25,7 @@ async function loadModel({ modelUrl, compatWasmUrl, relaxedSimdWasmUrl }) {
 async function estimatePose({ frame, timestampMs }) {
   let image;
   try {
-    image = readFramePixels(frame);
+    image = await readFramePixels(frame);
   } finally {
     frame.close();
   }
