@@ -54,8 +54,10 @@ export const createLeaderboardApi = ({ live, rest }) => ({
       const rank = (await rest.countDocuments(spec, MAX_EXACT_RANK)) + 1;
       if (entry === latestEntry) onData({ entry: { ...entry, rank } });
     }
-    return live.watchDocument(getEntryPath(userId, board), {
-      onData: (entry) => reportRank(entry).catch(onError),
+    // A query, not a document listener. The emulator can send a new entry to the board's listener
+    // first, and the SDK then records it as deleted if a document listener still lacks it.
+    return live.watchQueries(selectMemberEntries(board, [userId]), {
+      onData: ({ items: [entry] }) => reportRank(entry).catch(onError),
       onError,
     });
   },
