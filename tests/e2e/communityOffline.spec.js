@@ -58,3 +58,15 @@ test('the upload queue survives a restart and sends within 10 s after ten minute
 
   await expect(app.ownRank).toHaveAccessibleName(/35 reps/, { timeout: 10_000 });
 });
+
+test('a failed upload shows the banner, although the network reports no change', async ({
+  app,
+}) => {
+  await app.openAs(await seedAccount(), { records: buildUnsavedMaxTest(35) });
+  await expect(app.getText('To rank here')).toBeVisible();
+
+  await app.blockFirebase();
+  await app.saveDraft();
+
+  await expect(app.offlineBanner).toContainText('1 workout waiting to upload');
+});

@@ -26,6 +26,11 @@ const MESSAGES_BY_CODE = {
 const findErrorMessage = (error) =>
   REFUSALS[error.details?.reason]?.message ?? MESSAGES_BY_CODE[error.code];
 
+// Firestore reports a request that got no response as `unknown`.
+const CONNECTION_ERROR_CODES = ['deadline-exceeded', 'unavailable', 'unknown'];
+
+export const isConnectionError = (error) => CONNECTION_ERROR_CODES.includes(error?.code);
+
 export const isExpectedError = (error) => findErrorMessage(error) !== undefined;
 
 /** The SDK reports a failed request as `internal` or `unknown`, so the default names that too. */

@@ -1,9 +1,10 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { queryKeys } from '../../config/queryKeys';
+import { isConnectionError } from '../../domain/community/errorMessages';
 import { useUserId } from './useAccount';
 import { useBackendMutation } from './useBackendMutation';
 import { logListenerError } from './useLiveQuery';
@@ -11,9 +12,22 @@ import { useSubscription } from './useSubscription';
 
 const RECONNECT_INTERVAL_MS = 15_000;
 
-/** Whether Firestore is unreachable, which the phone's network state alone cannot tell. */
-export const useIsOffline = () =>
+export const useAreListenersOffline = () =>
   useQuery({ queryKey: queryKeys.community.isConnected, queryFn: skipToken }).data === false;
+
+const isRetryingConnection = ({ state }) => isConnectionError(state.fetchFailureReason);
+
+/**
+ * Whether Firestore is unreachable, which the phone's network state alone cannot tell. A network that
+ * stops carrying traffic raises no event, so a failed request can be the first sign.
+ */
+export function useIsOffline() {
+  const retryingQueryCount = useIsFetching({
+    queryKey: queryKeys.community.all,
+    predicate: isRetryingConnection,
+  });
+  return useAreListenersOffline() || retryingQueryCount > 0;
+}
 
 export const useReconnect = () => useBackendMutation((backend) => backend.reconnect()).mutate;
 

@@ -4,7 +4,7 @@ import { queryKeys } from '../../config/queryKeys';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { loadBackend } from '../../services/community/backend';
 import { useUserId } from './useAccount';
-import { useIsOffline } from './useConnection';
+import { useAreListenersOffline } from './useConnection';
 
 export const SYNC_RETRY_DELAY_MS = 4000;
 
@@ -12,7 +12,7 @@ export const SYNC_RETRY_DELAY_MS = 4000;
 export function useSyncTask({ name, inputs, run, ...queryOptions }) {
   const { firebase } = useDependencies();
   const userId = useUserId();
-  const isOffline = useIsOffline();
+  const isOffline = useAreListenersOffline();
   useQuery({
     queryKey: queryKeys.community.syncTask(userId, name, { inputs, isOffline }),
     queryFn: async ({ signal }) => {
