@@ -4,6 +4,8 @@ const GENERATED_FILE_PATTERNS = ['**/node_modules/**', '**/dist/**'];
 
 export default defineConfig({
   test: {
+    // The default leaves one of two cores idle.
+    maxWorkers: '100%',
     projects: [
       {
         test: {

@@ -42,6 +42,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['**/*.native.test.js']),
     createProject('android', ['**/tests/native/app/*.native.test.js']),

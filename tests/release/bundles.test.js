@@ -1,4 +1,5 @@
 import { readdir, readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { basename, join } from 'node:path';
 
 import { beforeAll, expect, test } from 'vitest';
@@ -31,6 +32,8 @@ beforeAll(() => {
     '--platform',
     'all',
     '--source-maps',
+    // Metro's default leaves one of two cores idle.
+    `--max-workers=${availableParallelism()}`,
     ...bytecodeArgs,
   ]);
 });
